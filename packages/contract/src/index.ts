@@ -1,0 +1,10 @@
+export type * from './api';
+export type { Access, Operation } from './define';
+export { operations } from './operations';
+export type * from './operations/bills';
+export type * from './operations/floor';
+export type * from './operations/kitchen';
+export type * from './operations/menu';
+export type * from './operations/orders';
+export type * from './operations/session';
+export * from './socket';

@@ -1,0 +1,18 @@
+import { bills } from './bills';
+import { floor } from './floor';
+import { kitchen } from './kitchen';
+import { menu } from './menu';
+import { orders } from './orders';
+import { session } from './session';
+import { shifts } from './shifts';
+
+/** Every operation of the system. Routes, the OpenAPI document, the `Api` type and the permission tests derive from it. */
+export const operations = {
+  ...session,
+  ...menu,
+  ...floor,
+  ...orders,
+  ...kitchen,
+  ...bills,
+  ...shifts,
+};

@@ -1,0 +1,18 @@
+/** Input past these is refused. Each is well above what a restaurant needs. */
+export const LIMITS = {
+  /** One payment, float or count, in kuruş: ₺100 million. */
+  amount: 10_000_000_000,
+  /** One item or option, in kuruş: ₺1 million. */
+  price: 100_000_000,
+  qty: 999,
+  linesPerOrder: 200,
+  optionsPerLine: 50,
+  courses: 4,
+  guests: 500,
+  noteLength: 140,
+  nameLength: 80,
+  passwordLength: 200,
+  bodyBytes: 256 * 1024,
+  socketMessageBytes: 8 * 1024,
+  subscriptionsPerSocket: 64,
+} as const;
