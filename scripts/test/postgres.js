@@ -1,0 +1,65 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { TaskFailure } from '../checkout/progress.js';
+
+const debianHome = '/usr/lib/postgresql';
+
+/**
+ * Gives `work` the database named by GARSON_TEST_DATABASE_URL, or else a throwaway server on loopback.
+ * @param {(url: string) => Promise<void>} work
+ * @returns {Promise<void>}
+ */
+export async function withPostgres(work) {
+  if (process.env.GARSON_TEST_DATABASE_URL) return work(process.env.GARSON_TEST_DATABASE_URL);
+
+  const programs = programFolder();
+  const folder = mkdtempSync(join(tmpdir(), 'garson-postgres-'));
+  // PostgreSQL refuses to run as root.
+  const owner = process.getuid?.() === 0 ? { uid: postgresId('-u'), gid: postgresId('-g') } : undefined;
+  if (owner) chownSync(folder, owner.uid, owner.gid);
+  /** @type {(program: string, ...args: string[]) => void} */
+  const call = (program, ...args) => {
+    execFileSync(join(programs, program), ['-D', join(folder, 'data'), ...args], { cwd: folder, ...owner });
+  };
+
+  const port = await freePort();
+  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300`;
+  try {
+    call('initdb', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--no-locale', '--no-sync');
+    call('pg_ctl', 'start', '--wait', '--log', join(folder, 'log'), '-o', settings);
+    try {
+      await work(`postgres://postgres@127.0.0.1:${port}/postgres`);
+    } finally {
+      call('pg_ctl', 'stop', '--mode=immediate');
+    }
+  } finally {
+    rmSync(folder, { recursive: true, force: true });
+  }
+}
+
+function programFolder() {
+  const debian = existsSync(debianHome) ? readdirSync(debianHome).map((major) => join(debianHome, major, 'bin')) : [];
+  const folder = [...(process.env.PATH ?? '').split(delimiter), ...debian].find((candidate) =>
+    existsSync(join(candidate, 'initdb')),
+  );
+  if (!folder) throw new TaskFailure('Install PostgreSQL, or name a scratch database in GARSON_TEST_DATABASE_URL.');
+  return folder;
+}
+
+/** @param {'-u' | '-g'} kind */
+function postgresId(kind) {
+  return Number(execFileSync('id', [kind, 'postgres'], { encoding: 'utf8' }));
+}
+
+async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const address = server.address();
+  server.close();
+  if (address === null || typeof address === 'string') throw new Error('A TCP server has no port');
+  return address.port;
+}
