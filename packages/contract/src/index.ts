@@ -6,5 +6,6 @@ export type * from './operations/floor';
 export type * from './operations/kitchen';
 export type * from './operations/menu';
 export type * from './operations/orders';
+export type * from './operations/printing';
 export type * from './operations/session';
 export * from './socket';

@@ -29,6 +29,9 @@ export const REFUSAL_STATUS = {
   belowPaid: 409,
   shiftRequired: 409,
   shiftAlreadyOpen: 409,
+  noPrinter: 409,
+  printJobSettled: 409,
+  printSetupConflict: 409,
 
   tooLarge: 413,
   tooManyRequests: 429,

@@ -3,6 +3,8 @@ import { floor } from './floor';
 import { kitchen } from './kitchen';
 import { menu } from './menu';
 import { orders } from './orders';
+import { printAgent } from './print-agent';
+import { printing } from './printing';
 import { session } from './session';
 import { shifts } from './shifts';
 
@@ -15,4 +17,6 @@ export const operations = {
   ...kitchen,
   ...bills,
   ...shifts,
+  ...printing,
+  ...printAgent,
 };

@@ -1,0 +1,1 @@
+export { runPrintAgent } from './agent';

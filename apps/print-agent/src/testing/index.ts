@@ -1,0 +1,2 @@
+export { decodeJob } from './decode';
+export { type FakePrinter, startFakePrinter } from './fake-printer';
