@@ -4,8 +4,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{apps,packages,scripts,tests}/**/*.test.{ts,tsx}'],
-    // The staff app is React Native, and runs under Jest's iOS and Android presets.
-    exclude: ['**/node_modules/**', 'apps/staff/**'],
+    // The staff app's source is React Native, and runs under Jest's iOS and Android presets.
+    exclude: ['**/node_modules/**', 'apps/staff/src/**'],
     // No module holds mutable state, so files can share a worker and load the backend once.
     isolate: false,
     testTimeout: 30_000,

@@ -4,6 +4,7 @@ import { install, installingFlag } from './checkout/install.js';
 import { fromRoot, root } from './checkout/paths.js';
 import { run } from './checkout/programs.js';
 import { TaskFailure } from './checkout/progress.js';
+import { dev } from './dev/dev.js';
 import { runChecks } from './test/checks.js';
 import { installChromium } from './test/chromium.js';
 import { withPostgres } from './test/postgres.js';
@@ -12,6 +13,7 @@ import { withPostgres } from './test/postgres.js';
 const tasks = {
   build,
   cli,
+  dev,
   test: runChecks,
   prepare: () => build(),
   async postgres(args) {

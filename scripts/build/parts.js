@@ -22,30 +22,41 @@ export const parts = [
     sources: [...shared, 'packages/backend', 'apps/server', 'apps/print-agent', 'apps/cli'],
     make: bundleServer,
   },
-  webPart('staff', 'the staff app', 'expo', (folder) => ['export', '--platform', 'web', '--output-dir', folder]),
-  webPart('panel', 'the panel', 'vite', (folder) => ['build', '--outDir', folder, '--emptyOutDir']),
-  webPart('guest', 'the guest menu', 'vite', (folder) => ['build', '--outDir', folder, '--emptyOutDir']),
+  webPart('staff', 'the staff app', exportWithExpo),
+  webPart('panel', 'the panel', buildWithVite),
+  webPart('guest', 'the guest menu', buildWithVite),
 ];
+
+/** @typedef {(folder: string, options: import('../checkout/programs.js').RunOptions) => Promise<void>} Bundler */
 
 /**
  * @param {string} name
  * @param {string} title
- * @param {string} bundler
- * @param {(folder: string) => string[]} argumentsFor
+ * @param {Bundler} bundle
  * @returns {Part}
  */
-function webPart(name, title, bundler, argumentsFor) {
+function webPart(name, title, bundle) {
   return {
     name,
     title,
     output: `web/${name}`,
     sources: [...shared, 'packages/client', `apps/${name}`],
     async make(folder) {
-      const env = { NODE_ENV: 'production' };
-      await run(bundler, argumentsFor(folder), { cwd: fromRoot('apps', name), env, output: 'onFailure' });
+      await bundle(folder, { cwd: fromRoot('apps', name), env: { NODE_ENV: 'production' }, output: 'onFailure' });
       await precompress(folder);
     },
   };
+}
+
+/** @type {Bundler} */
+async function exportWithExpo(folder, options) {
+  await run('expo', ['export', '--platform', 'web', '--output-dir', folder], options);
+  await run('node', ['web/add-service-worker.mjs', folder], options);
+}
+
+/** @type {Bundler} */
+async function buildWithVite(folder, options) {
+  await run('vite', ['build', '--outDir', folder, '--emptyOutDir'], options);
 }
 
 /**
