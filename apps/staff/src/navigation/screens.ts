@@ -1,0 +1,33 @@
+import type { Permission } from '@garson/domain';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ComponentType } from 'react';
+import { FloorScreen } from '../screens/floor/FloorScreen';
+import type { Glyph } from '../ui';
+import type { StackParams, TabParams } from './routes';
+
+interface Entry {
+  /** A role without it has no such route at all. */
+  permission: Permission;
+  /** Wrapped in `lazyScreen` unless a waiter needs it to take an order. It reads its params with `useParams`. */
+  component: ComponentType & { preload?: () => void };
+}
+
+export interface Tab extends Entry {
+  name: keyof TabParams;
+  icon: Glyph;
+  /** A hook for the number on the tab. */
+  useCount?: () => number;
+}
+
+export const tabs: readonly Tab[] = [
+  { name: 'Floor', permission: 'serve', icon: LayoutGrid, component: FloorScreen },
+  // In the order of the bar.
+];
+
+export const stackScreens: readonly (Entry & { name: Exclude<keyof StackParams, 'Tabs'> })[] = [
+  // Above the tabs. Cooks have no tabs, and start on Kitchen.
+];
+
+export const watchers: readonly Entry[] = [
+  // They draw nothing, and stay mounted under every screen to raise alerts.
+];

@@ -1,0 +1,16 @@
+export const commonText = {
+  appName: 'Garson POS',
+  back: 'Geri',
+  close: 'Kapat',
+  cancel: 'Vazgeç',
+  save: 'Kaydet',
+  undo: 'Geri al',
+  retry: 'Tekrar dene',
+  loading: 'Yükleniyor…',
+  loadFailed: 'Yüklenemedi',
+  screenFailed: 'Bu ekran açılamadı. Bağlantınızı kontrol edip tekrar deneyin.',
+  needsServer: 'Bağlantı yok. Bağlantı gelince kullanabilirsiniz.',
+  increase: (what: string): string => `${what}: artır`,
+  decrease: (what: string): string => `${what}: azalt`,
+  keypad: { comma: 'Virgül', erase: 'Sil' },
+};
