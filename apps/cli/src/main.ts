@@ -1,0 +1,20 @@
+import { Refusal } from '@garson/domain';
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { inTurkish } from './in-turkish';
+import { OperatorError } from './operator-error';
+
+// Every file that this process makes, SQLite's own included, is then private to its owner.
+process.umask(0o077);
+
+const program = inTurkish(new Command('garson-pos'))
+  .description('Kafe ve restoranlar için sipariş, mutfak ve kasa sistemi.')
+  .version(version, '-v, --version', 'sürümü gösterir');
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError || error instanceof Refusal)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}
