@@ -1,7 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-
-/** Where an order goes: a table, a takeaway that is open, or one that its first order will open. */
-export type Place = { tableId: string } | { visitId: string } | { takeawayName: string };
+import type { Place } from '../cart/place';
 
 export type TabParams = {
   Floor: undefined;
@@ -18,6 +16,7 @@ export type StackParams = {
   Bill: { billId: string };
   Payment: { billId: string };
   Kitchen: undefined;
+  Queue: undefined;
   Settings: undefined;
 };
 

@@ -1,7 +1,10 @@
 import type { Permission } from '@garson/domain';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType } from 'react';
 import { FloorScreen } from '../screens/floor/FloorScreen';
+import { QueueScreen } from '../screens/queue/QueueScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { Glyph } from '../ui';
 import type { StackParams, TabParams } from './routes';
 
@@ -22,10 +25,13 @@ export interface Tab extends Entry {
 export const tabs: readonly Tab[] = [
   { name: 'Floor', permission: 'serve', icon: LayoutGrid, component: FloorScreen },
   // In the order of the bar.
+  { name: 'Settings', permission: 'staff', icon: Settings, component: SettingsScreen },
 ];
 
 export const stackScreens: readonly (Entry & { name: Exclude<keyof StackParams, 'Tabs'> })[] = [
   // Above the tabs. Cooks have no tabs, and start on Kitchen.
+  { name: 'Settings', permission: 'staff', component: SettingsScreen },
+  { name: 'Queue', permission: 'staff', component: QueueScreen },
 ];
 
 export const watchers: readonly Entry[] = [

@@ -1,0 +1,26 @@
+import type { QueuedOrder } from '@garson/client';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Cart } from '../cart/cart';
+import type { Place } from '../cart/place';
+
+/** What lets a queued order be shown and edited without the server. */
+export interface OrderDetails {
+  tableLabel: string;
+  place: Place;
+  /** The stored cart that the order was made from, and the key that it was under. */
+  cart: Cart;
+  cartKey: string;
+}
+
+export type StaffOrder = QueuedOrder & OrderDetails;
+
+const initialState: readonly StaffOrder[] = [];
+
+/** The outbox's orders, oldest first. */
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState,
+  reducers: {
+    changed: (_, { payload }: PayloadAction<readonly StaffOrder[]>) => payload,
+  },
+});

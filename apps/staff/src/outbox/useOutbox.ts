@@ -1,0 +1,63 @@
+import type { Input } from '@garson/contract';
+import { useMemo } from 'react';
+import { useDevice } from '../device/deviceContext';
+import { useAppSelector } from '../device/store';
+import { useSessionState } from '../session/useSession';
+import { storedSlice } from '../storage/storedSlice';
+import { mayDiscard, mayRelease } from './queueRights';
+import type { OrderDetails, StaffOrder } from './queueSlice';
+
+export type NewOrder = Omit<OrderDetails, 'cartKey'> & { payload: Input<'orders.create'> };
+
+/** Each action resolves to whether it was done. If not, nothing has changed. */
+export interface OutboxView {
+  /** Everything on this device that the kitchen does not have, oldest first. */
+  orders: readonly StaffOrder[];
+  /** Saves the order in place of the cart stored under `cartKey`, then sends it. */
+  enqueue(order: NewOrder, cartKey: string): Promise<boolean>;
+  /** Turns a refused order back into a stored cart, which must have a new `clientId`. */
+  takeBack(clientId: string, cartKey: string, cart: unknown): Promise<boolean>;
+  discard(clientId: string): Promise<boolean>;
+  /** A manager sends an order that its author cannot. */
+  release(clientId: string): Promise<boolean>;
+}
+
+const succeeds = (work: Promise<unknown>): Promise<boolean> =>
+  work.then(
+    () => true,
+    () => false,
+  );
+
+export function useOutbox(): OutboxView {
+  const { queue, link, store } = useDevice();
+  const session = useSessionState();
+  const orders = useAppSelector((state) => state.queue);
+
+  const actions = useMemo<Omit<OutboxView, 'orders'>>(() => {
+    const { outbox } = queue;
+    const { id, name } = session.profile.user;
+    const passes = (clientId: string, rule: (order: StaffOrder) => boolean): boolean =>
+      outbox.list().some((order) => order.clientId === clientId && rule(order));
+
+    return {
+      async enqueue(order, cartKey) {
+        const { clientId } = order.payload;
+        const payload = { ...order.payload, authorId: id, takenAt: Math.round(link.api.serverNow()) };
+        const author = { id, name };
+        const saved = await succeeds(
+          outbox.enqueue({ ...order, clientId, payload, cartKey, author, branchId: session.branchId }),
+        );
+        if (saved) store.dispatch(storedSlice.actions.changed({ key: cartKey, value: undefined }));
+        return saved;
+      },
+      takeBack: async (clientId, cartKey, cart) =>
+        passes(clientId, ({ state }) => state === 'refused') && succeeds(queue.takeBack(clientId, cartKey, cart)),
+      discard: async (clientId) =>
+        passes(clientId, (order) => mayDiscard(session, order)) && succeeds(outbox.discard(clientId)),
+      release: async (clientId) =>
+        passes(clientId, (order) => mayRelease(session, order)) && succeeds(outbox.release(clientId, id)),
+    };
+  }, [queue, link, store, session]);
+
+  return useMemo(() => ({ orders, ...actions }), [orders, actions]);
+}
