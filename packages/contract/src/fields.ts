@@ -70,3 +70,6 @@ export const lineUnits = z
 export const person = z.object({ id, name: z.string() });
 
 export const nothing = z.object({});
+
+/** A file to save, as base64. */
+export const download = z.object({ fileName: z.string(), content: z.string() });

@@ -28,3 +28,18 @@ export const AUDIT_ACTION_NAMES = {
 } as const;
 
 export type AuditAction = keyof typeof AUDIT_ACTION_NAMES;
+
+const isAuditAction = (key: string): key is AuditAction => key in AUDIT_ACTION_NAMES;
+export const AUDIT_ACTIONS = Object.keys(AUDIT_ACTION_NAMES).filter(isAuditAction);
+
+/** The actions that take money off a bill or out of the takings, which a day's report lists one by one. */
+export const CORRECTIONS: readonly AuditAction[] = [
+  'discount',
+  'complimentary',
+  'complimentaryUndone',
+  'cancelled',
+  'wasted',
+  'writeOff',
+  'reversal',
+  'refund',
+];

@@ -11,6 +11,12 @@ export const LIMITS = {
   guests: 500,
   noteLength: 140,
   nameLength: 80,
+  descriptionLength: 500,
+  calories: 20_000,
+  menuFileItems: 5000,
+  menuFileBytes: 5 * 1024 * 1024,
+  /** The longest range of one report: three years. */
+  reportDays: 1096,
   passwordLength: 200,
   bodyBytes: 256 * 1024,
   socketMessageBytes: 8 * 1024,

@@ -1,6 +1,7 @@
 /** Every way in which the system says no, with its HTTP status. Codes are stable; messages may change. */
 export const REFUSAL_STATUS = {
   invalidInput: 400,
+  unreadableFile: 400,
 
   wrongCredentials: 401,
   inactiveUser: 401,
@@ -27,6 +28,7 @@ export const REFUSAL_STATUS = {
   balanceChanged: 409,
   overpayment: 409,
   belowPaid: 409,
+  menuChanged: 409,
   shiftRequired: 409,
   shiftAlreadyOpen: 409,
   noPrinter: 409,

@@ -2,9 +2,11 @@ import { bills } from './bills';
 import { floor } from './floor';
 import { kitchen } from './kitchen';
 import { menu } from './menu';
+import { menuFile } from './menu-file';
 import { orders } from './orders';
 import { printAgent } from './print-agent';
 import { printing } from './printing';
+import { reports } from './reports';
 import { session } from './session';
 import { shifts } from './shifts';
 
@@ -17,6 +19,8 @@ export const operations = {
   ...kitchen,
   ...bills,
   ...shifts,
+  ...menuFile,
+  ...reports,
   ...printing,
   ...printAgent,
 };
