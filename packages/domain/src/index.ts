@@ -9,6 +9,7 @@ export * from './menu';
 export * from './money';
 export * from './payment';
 export * from './printing';
+export * from './printing-names';
 export * from './refusal';
 export * from './roles';
 export * from './service';

@@ -1,14 +1,13 @@
 /** An agent that has been silent for this long counts as offline. */
-export const AGENT_OFFLINE_AFTER_MS = 60_000;
+const AGENT_OFFLINE_AFTER_MS = 60_000;
 /** How long an agent has, from its claim, to write a job and report. */
 export const PRINT_LEASE_MS = 30_000;
 /** A printer that is not ready is tried again for this long: enough to change a roll. */
 export const PRINT_RETRY_FOR_MS = 60_000;
 /** A job that is still unprinted after this long is shown to staff, while it goes on waiting. */
-export const PRINT_LATE_AFTER_MS = 10_000;
+const PRINT_LATE_AFTER_MS = 10_000;
 
 export const PAPER_COLUMNS = [32, 42, 48] as const;
-export type PaperColumns = (typeof PAPER_COLUMNS)[number];
 
 /** The numbers under which printer makers file CP857, the Turkish code page. */
 export const TURKISH_CODE_PAGES = [13, 61, 37, 29, 8] as const;
@@ -16,8 +15,8 @@ export const TURKISH_CODE_PAGES = [13, 61, 37, 29, 8] as const;
 export const PRINT_JOB_KINDS = ['bill', 'ticket', 'void', 'fire', 'move', 'shift', 'day', 'test', 'drawer'] as const;
 export type PrintJobKind = (typeof PRINT_JOB_KINDS)[number];
 
-export const PRINTER_FAULTS = ['unreachable', 'paperOut', 'coverOpen', 'printerError', 'badAddress'] as const;
-export type PrinterFault = (typeof PRINTER_FAULTS)[number];
+const PRINTER_FAULTS = ['unreachable', 'paperOut', 'coverOpen', 'printerError', 'badAddress'] as const;
+type PrinterFault = (typeof PRINTER_FAULTS)[number];
 
 /** `unknown` is a printer that takes connections but does not answer status requests. It is printed to. */
 export const PRINTER_STATES = ['ready', 'paperLow', 'unknown', ...PRINTER_FAULTS] as const;
@@ -27,7 +26,7 @@ export type PrinterState = (typeof PRINTER_STATES)[number];
 export const PRINT_FAILURES = [...PRINTER_FAULTS, 'agentError', 'expired', 'mayHavePrinted'] as const;
 export type PrintFailure = (typeof PRINT_FAILURES)[number];
 
-export const PRINT_JOB_STATUSES = ['queued', 'printing', 'printed', 'failed', 'previewed'] as const;
+export const PRINT_JOB_STATUSES = ['queued', 'printing', 'printed', 'failed', 'dismissed', 'previewed'] as const;
 export type PrintJobStatus = (typeof PRINT_JOB_STATUSES)[number];
 
 export function isPrinterFault(state: string): state is PrinterFault {
@@ -55,6 +54,10 @@ export function printerCondition(
   return printer.state;
 }
 
+export function cannotPrint(condition: PrinterCondition): boolean {
+  return condition === 'offline' || isPrinterFault(condition);
+}
+
 export interface PrintProgress {
   status: PrintJobStatus;
   error: PrintFailure | null;
@@ -72,8 +75,8 @@ export function printProgress(job: PrintProgress & { deadlineAt: number }, now: 
 /** Whether staff should be told of a job: it has failed, or is taking longer than printing does. */
 export function needsAttention(job: PrintProgress & { deadlineAt: number; queuedAt: number }, now: number): boolean {
   const { status } = printProgress(job, now);
-  if (status === 'printed' || status === 'previewed') return false;
-  return status === 'failed' || now - job.queuedAt >= PRINT_LATE_AFTER_MS;
+  const isUnderWay = status === 'queued' || status === 'printing';
+  return status === 'failed' || (isUnderWay && now - job.queuedAt >= PRINT_LATE_AFTER_MS);
 }
 
 export type PrinterAddress =
@@ -99,4 +102,13 @@ export function parsePrinterAddress(address: string): PrinterAddress | null {
   if (WINDOWS_PORT.test(address)) return { kind: 'windows', path: `\\\\.\\${address}` };
   if (WINDOWS_SHARE.test(address)) return { kind: 'windows', path: address };
   return null;
+}
+
+/** The printers that take bills and summaries. A preview printer stands in only while there is no real one. */
+export function billPrinters<Printer extends { printsBills: boolean; agentId: string | null }>(
+  printers: readonly Printer[],
+): Printer[] {
+  const willing = printers.filter(({ printsBills }) => printsBills);
+  const real = willing.filter(({ agentId }) => agentId !== null);
+  return real.length > 0 ? real : willing;
 }

@@ -2,9 +2,14 @@ import type { Permission } from '@garson/domain';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType } from 'react';
+import { UnprintedWatcher } from '../printing/UnprintedWatcher';
 import { FloorScreen } from '../screens/floor/FloorScreen';
 import { QueueScreen } from '../screens/queue/QueueScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ReadyAlerts } from '../screens/floor/ReadyAlerts';
+import { OrderEntryScreen } from '../screens/order-entry/OrderEntryScreen';
+import { MenuKeeper } from '../screens/order-entry/useMenu';
+import { TableScreen } from '../screens/table/TableScreen';
 import type { Glyph } from '../ui';
 import type { StackParams, TabParams } from './routes';
 
@@ -30,10 +35,15 @@ export const tabs: readonly Tab[] = [
 
 export const stackScreens: readonly (Entry & { name: Exclude<keyof StackParams, 'Tabs'> })[] = [
   // Above the tabs. Cooks have no tabs, and start on Kitchen.
+  { name: 'Table', permission: 'serve', component: TableScreen },
+  { name: 'OrderEntry', permission: 'serve', component: OrderEntryScreen },
   { name: 'Settings', permission: 'staff', component: SettingsScreen },
   { name: 'Queue', permission: 'staff', component: QueueScreen },
 ];
 
 export const watchers: readonly Entry[] = [
   // They draw nothing, and stay mounted under every screen to raise alerts.
+  { permission: 'serve', component: UnprintedWatcher },
+  { permission: 'serve', component: ReadyAlerts },
+  { permission: 'serve', component: MenuKeeper },
 ];

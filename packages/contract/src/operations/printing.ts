@@ -177,7 +177,7 @@ export const printing = {
     result: z.object({ jobs: z.array(printJob) }),
   }),
   'printJobs.retry': command({
-    summary: 'Queue a failed job again, on its own printer or another. One that may have printed is marked KOPYA.',
+    summary: 'Queue a failed job again, or send a failed or waiting one to another printer. One that may have printed is marked KOPYA.',
     access: 'serve',
     branchFrom: ['jobId'],
     input: z.object({ jobId: id, printerId: id.optional() }),

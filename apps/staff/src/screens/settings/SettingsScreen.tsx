@@ -11,6 +11,7 @@ import { useBack } from '../../navigation/useBack';
 import { useStack } from '../../navigation/useStack';
 import { useOutbox } from '../../outbox/useOutbox';
 import { useQueueBlock } from '../../outbox/useQueueBlock';
+import { PrinterStatus } from '../../printing/PrinterStatus';
 import { useSession } from '../../session/useSession';
 import { commonText } from '../../text/common';
 import { queueText } from '../../text/queue';
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <BranchChoice />
+      <PrinterStatus />
       <Section title={text.device}>
         <Row
           icon={Inbox}

@@ -1,0 +1,46 @@
+import type { DailyReport } from '@garson/contract';
+import { formatDate, PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@garson/domain';
+import type { Block, PaperDocument } from './document';
+import { deducted, figure, footer, heading, inLira, type Letterhead, section } from './parts';
+
+function count(text: string, value: number): Block {
+  return { kind: 'row', text, amount: `${value}` };
+}
+
+export function daySlip(report: DailyReport, letterhead: Letterhead): PaperDocument {
+  const { openBills } = report;
+  return [
+    ...heading(`GÜN SONU ÖZETİ ${formatDate(report.date)}`, letterhead),
+    figure('Brüt satış', report.gross),
+    deducted('İkram', report.complimentary),
+    deducted('İndirim', report.discounts),
+    deducted('Ödenmez', report.writeOffs),
+    deducted('İade', report.refunds),
+    { kind: 'rule', double: true },
+    { kind: 'row', text: 'NET CİRO', amount: inLira(report.net), size: 'tall', bold: true },
+    ...report.byVatRate.map(({ rate, vat }) => figure(`KDV %${rate} (dahil)`, vat)),
+    ...section(
+      'ÖDEMELER',
+      PAYMENT_METHODS.map((method) => figure(PAYMENT_METHOD_NAMES[method], report.payments[method])),
+    ),
+    ...section('SİPARİŞLER', [
+      count('Sipariş', report.orderCount),
+      count('İptal edilen sipariş', report.cancelledCount),
+      count('Kapanan adisyon', report.billCount),
+      figure('Ortalama adisyon', report.averageBill),
+      figure('İptal tutarı', report.voided.cancelled),
+      figure('Zayi tutarı', report.voided.wasted),
+    ]),
+    ...section(
+      'VARDİYA KASA FARKLARI',
+      report.shifts.map(({ userName, difference }) =>
+        difference === null ? { kind: 'row', text: userName, amount: 'kapanmadı' } : figure(userName, difference),
+      ),
+    ),
+    ...section(
+      'AÇIK ADİSYONLAR (ciro dışı)',
+      openBills.length > 0 ? [figure(`${openBills.length} adisyon`, report.openTotal), figure('Ödenen', report.openPaid)] : [],
+    ),
+    ...footer(letterhead),
+  ];
+}
