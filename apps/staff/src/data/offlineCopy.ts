@@ -5,7 +5,7 @@ import type { StoredValues } from '../storage/storedValues';
 export const COPY_PREFIX = 'copy:';
 
 /** What an order is taken from. Payments and reports are never written to the device. */
-const COPIED: readonly QueryName[] = ['menu.get', 'menu.bestSellers', 'floor.list', 'visits.get'];
+const COPIED: readonly QueryName[] = ['menu.get', 'floor.list', 'visits.get'];
 const WRITE_EVERY_MS = 2_000;
 
 export interface Snapshot<Data = unknown> {

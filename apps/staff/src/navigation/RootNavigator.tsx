@@ -41,7 +41,6 @@ export function RootNavigator(): ReactElement {
           ))}
       </Stack.Navigator>
       {watchers.map(
-        // biome-ignore lint/suspicious/noArrayIndexKey: the list is a constant
         ({ permission, component: Watcher }, index) => can(role, permission) && <Watcher key={index} />,
       )}
     </NavigationContainer>

@@ -8,7 +8,7 @@ import { QueueScreen } from '../screens/queue/QueueScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ReadyAlerts } from '../screens/floor/ReadyAlerts';
 import { OrderEntryScreen } from '../screens/order-entry/OrderEntryScreen';
-import { MenuKeeper } from '../screens/order-entry/useMenu';
+import { BestSellersKeeper } from '../screens/order-entry/useMenu';
 import { TableScreen } from '../screens/table/TableScreen';
 import type { Glyph } from '../ui';
 import type { StackParams, TabParams } from './routes';
@@ -45,5 +45,5 @@ export const watchers: readonly Entry[] = [
   // They draw nothing, and stay mounted under every screen to raise alerts.
   { permission: 'serve', component: UnprintedWatcher },
   { permission: 'serve', component: ReadyAlerts },
-  { permission: 'serve', component: MenuKeeper },
+  { permission: 'serve', component: BestSellersKeeper },
 ];

@@ -1,12 +1,10 @@
 import type { QueuedOrder } from '@garson/client';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Cart } from '../cart/cart';
-import type { Place } from '../cart/place';
 
 /** What lets a queued order be shown and edited without the server. */
 export interface OrderDetails {
   tableLabel: string;
-  place: Place;
   /** The stored cart that the order was made from, and the key that it was under. */
   cart: Cart;
   cartKey: string;

@@ -12,7 +12,7 @@ interface Props {
   detail?: string;
   tone?: StateTone;
   icon?: Glyph;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; disabled?: boolean; accessibilityLabel?: string };
 }
 
 /** A message that stays while its cause does. Red by default, for a refusal or a failure. */

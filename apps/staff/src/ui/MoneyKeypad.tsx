@@ -1,18 +1,14 @@
 import { formatAmount, type Kurus } from '@garson/domain';
-import Delete from 'lucide-react-native/icons/delete';
 import { type ReactElement, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
-import { commonText } from '../text/common';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Chip } from './Chip';
 import { Field } from './Field';
 import { fonts } from './fonts';
-import { Icon } from './Icon';
-import { KEYPAD_ROWS, type KeypadKey, pressKey } from './keypadText';
+import { KeyGrid } from './KeyGrid';
+import { type KeypadKey, pressKey } from './keypadText';
 import { Stack } from './Stack';
-import { Tap } from './Tap';
 import { Text } from './Text';
-import { makeStyles } from './theme';
-import { radius, size, space } from './tokens';
+import { size, space } from './tokens';
 
 interface Props {
   label: string;
@@ -28,14 +24,11 @@ interface Props {
   hint?: string;
 }
 
-const keyNames: Partial<Record<KeypadKey, string>> = { ',': commonText.keypad.comma, erase: commonText.keypad.erase };
-
 const withoutZeroKurus = (amount: Kurus): string => formatAmount(amount).replace(/,00$/, '');
 
 /** An amount's field over large keys. The field is a real one with no soft keyboard, so a hardware one types into it. */
 export function MoneyKeypad(props: Props): ReactElement {
   const { label, value, onChange, onSubmit, shortcuts = [], unit = '₺', error, hint } = props;
-  const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState<string | null>(null);
   // A default or a shortcut is replaced by the first key, not added to.
@@ -45,7 +38,10 @@ export function MoneyKeypad(props: Props): ReactElement {
     setTyped(text);
     onChange(text);
   };
-  const press = (key: KeypadKey): void => type(pressKey(suggested ? '' : value, key));
+  const press = (key: KeypadKey): void => {
+    type(pressKey(suggested ? '' : value, key));
+    input.current?.focus();
+  };
 
   return (
     <Stack gap="sm">
@@ -86,43 +82,13 @@ export function MoneyKeypad(props: Props): ReactElement {
           ))}
         </Stack>
       )}
-      <View style={styles.keys}>
-        {KEYPAD_ROWS.map((row) => (
-          <View key={row[0]} style={styles.keyRow}>
-            {row.map((key) => (
-              <Tap
-                key={key}
-                aria-label={keyNames[key] ?? key}
-                onPress={() => {
-                  press(key);
-                  input.current?.focus();
-                }}
-                style={styles.key}
-                pressedStyle={styles.pressed}
-              >
-                {key === 'erase' ? <Icon icon={Delete} size={24} /> : <Text variant="heading">{key}</Text>}
-              </Tap>
-            ))}
-          </View>
-        ))}
-      </View>
+      <KeyGrid onKey={press} />
     </Stack>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   amount: { ...fonts.semibold, minHeight: size.row, fontSize: 32, textAlign: 'right', fontVariant: ['tabular-nums'] },
   unit: { paddingRight: space.md },
   shortcut: { flexGrow: 1, paddingHorizontal: space.sm },
-  keys: {
-    gap: 1,
-    overflow: 'hidden',
-    backgroundColor: colors.rule,
-    borderWidth: 1,
-    borderColor: colors.rule,
-    borderRadius: radius.corner,
-  },
-  keyRow: { flexDirection: 'row', gap: 1 },
-  key: { flex: 1, minHeight: size.row, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.paper },
-  pressed: { backgroundColor: colors.carbonWash },
-}));
+});

@@ -25,3 +25,4 @@ export { makeStyles, ThemeProvider, useColors, useScheme } from './theme';
 export { radius, type StateTone, size, space, type Tone } from './tokens';
 export { UiProvider } from './UiProvider';
 export { useTwoPanes } from './useTwoPanes';
+export { inRows } from './inRows';

@@ -1,0 +1,65 @@
+import type { Menu } from '@garson/contract';
+import { formatAmount, LIMITS } from '@garson/domain';
+import type { ReactElement } from 'react';
+import { useOutbox } from '../outbox/useOutbox';
+import { useSession } from '../session/useSession';
+import { orderText } from '../text/order';
+import { Button, useToast } from '../ui';
+import { lineProblem } from './againstMenu';
+import { type Cart, choicesOf, heldCourses, totalOf } from './cart';
+import { addressOf, type Spot } from './place';
+import { useCart, useCartHandle } from './useCart';
+
+function whyNotSend({ lines }: Cart, menu: Menu | undefined): string | null {
+  if (lines.length > LIMITS.linesPerOrder) return orderText.cart.tooLong;
+  const problem = menu && lines.map((line) => lineProblem(line, menu)).find(Boolean);
+  return problem ? orderText.cart.mendFirst(problem) : null;
+}
+
+interface Props {
+  spot: Spot;
+  menu: Menu | undefined;
+  /** The order is safe on this device. The outbox takes it from there. */
+  onSaved?: () => void;
+  /** The cart was kept, and the waiter has been told why. */
+  onKept?: () => void;
+}
+
+export function SendButton({ spot, menu, onSaved, onKept }: Props): ReactElement {
+  const handle = useCartHandle(spot.place);
+  const cart = useCart(handle);
+  const { branch } = useSession();
+  const { enqueue } = useOutbox();
+  const toast = useToast();
+
+  const keep = (message: string): void => {
+    toast({ message, tone: 'danger' });
+    onKept?.();
+  };
+
+  const send = async (sent: Cart): Promise<void> => {
+    const problem = whyNotSend(sent, menu);
+    if (problem) return keep(problem);
+    const payload = {
+      ...addressOf(spot, branch.id),
+      clientId: sent.clientId,
+      lines: sent.lines.map((line) => ({ itemId: line.itemId, ...choicesOf(line), shownPrice: line.unitPrice })),
+      heldCourses: heldCourses(sent, branch.holdLaterCourses),
+      guestCount: sent.guestCount,
+    };
+    const saved = await enqueue({ payload, tableLabel: spot.label, cart: sent }, handle.key);
+    return saved ? onSaved?.() : keep(orderText.cart.notSaved);
+  };
+
+  const filled = cart !== undefined && cart.lines.length > 0;
+  return (
+    <Button
+      large
+      grow
+      label={orderText.cart.send}
+      detail={filled ? formatAmount(totalOf(cart.lines)) : undefined}
+      disabled={!filled}
+      onPress={() => cart && void send(cart)}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { Floor, FloorTable, FloorVisit, Input } from '@garson/contract';
+import { placeLabel } from '@garson/domain';
+
+/** Where an order goes. A takeaway has no `visitId` until its first order has arrived. */
+export type Place = { tableId: string } | { takeawayName: string; visitId?: string | undefined };
+
+/** A place as the floor shows it now. */
+export interface Spot {
+  place: Place;
+  label: string;
+  table: FloorTable | null;
+  visit: FloorVisit | null;
+  openBillIds: string[];
+}
+
+type Address = Pick<Input<'orders.create'>, 'tableId' | 'visitId' | 'seenTurn' | 'takeawayName' | 'branchId'>;
+
+export function tableSpot(table: FloorTable): Spot {
+  return { place: { tableId: table.id }, label: table.label, table, visit: table.visit, openBillIds: table.openBillIds };
+}
+
+export function takeawaySpot(name: string, takeaway?: Floor['takeaways'][number]): Spot {
+  return {
+    place: { takeawayName: name, visitId: takeaway?.visit.id },
+    label: placeLabel(null, name),
+    table: null,
+    visit: takeaway?.visit ?? null,
+    openBillIds: takeaway?.openBillIds ?? [],
+  };
+}
+
+export function spotsOf(floor: Floor): Spot[] {
+  return [
+    ...floor.areas.flatMap((area) => area.tables.map(tableSpot)),
+    ...floor.takeaways.map((takeaway) => takeawaySpot(takeaway.name, takeaway)),
+  ];
+}
+
+/** Null for a table that was removed. A takeaway that has left is an empty place again. */
+export function findSpot(floor: Floor, place: Place): Spot | null {
+  if ('tableId' in place) {
+    const table = floor.areas.flatMap((area) => area.tables).find(({ id }) => id === place.tableId);
+    return table ? tableSpot(table) : null;
+  }
+  const named = floor.takeaways.filter(({ name }) => name === place.takeawayName);
+  return takeawaySpot(place.takeawayName, named.find(({ visit }) => visit.id === place.visitId) ?? named[0]);
+}
+
+/** Names the party that the waiter sees, so that a late order can never land on the next one's bill. */
+export function addressOf({ place, table, visit, openBillIds }: Spot, branchId: string): Address {
+  if ('tableId' in place) return visit ? { ...place, visitId: visit.id } : { ...place, seenTurn: table?.turn };
+  return visit && openBillIds.length > 0 ? { visitId: visit.id } : { takeawayName: place.takeawayName, branchId };
+}
+
+/** Where a queued order shows: with its party while that is seated, and otherwise where it was taken. */
+export function placeOfOrder(floor: Floor, { payload, cart }: { payload: Address; cart: { place: Place } }): Place {
+  const party = payload.visitId && spotsOf(floor).find(({ visit }) => visit?.id === payload.visitId);
+  return party ? party.place : cart.place;
+}
+
+export function placeKey(place: Place): string {
+  return 'tableId' in place ? place.tableId : `takeaway:${place.takeawayName}`;
+}

@@ -1,0 +1,56 @@
+import type { Floor } from '@garson/contract';
+import { type TableState, wholeMinutes } from '@garson/domain';
+import { type Place, placeKey, placeOfOrder, type Spot, tableSpot, takeawaySpot } from '../../cart/place';
+import type { StaffOrder } from '../../outbox/queueSlice';
+import { floorText } from '../../text/floor';
+
+/** What this device holds for a place and the kitchen does not. */
+export type Unsent = keyof typeof floorText.unsent;
+
+export interface SlipGroup {
+  id: string;
+  name: string;
+  spots: Spot[];
+}
+
+export type UnsentByPlace = Map<string, { place: Place; unsent: Unsent }>;
+
+/** The gravest for each place. An order on its first, quick try is no cause for a warning. */
+export function unsentByPlace(floor: Floor, drafts: readonly Place[], orders: readonly StaffOrder[]): UnsentByPlace {
+  const placesOf = (...states: StaffOrder['state'][]): Place[] =>
+    orders.filter(({ state }) => states.includes(state)).map((order) => placeOfOrder(floor, order));
+  const rising: [Unsent, readonly Place[]][] = [
+    ['draft', drafts],
+    ['queued', placesOf('waiting', 'blocked')],
+    ['refused', placesOf('refused')],
+  ];
+  return new Map(rising.flatMap(([unsent, places]) => places.map((place) => [placeKey(place), { place, unsent }])));
+}
+
+/** The areas, then the takeaways: those on the server, and those that only this device knows of yet. */
+export function groupsOf(floor: Floor, unsent: UnsentByPlace): SlipGroup[] {
+  const local = [...unsent.values()].flatMap(({ place }) =>
+    'takeawayName' in place && !floor.takeaways.some(({ name }) => name === place.takeawayName)
+      ? [takeawaySpot(place.takeawayName)]
+      : [],
+  );
+  const takeaways = [...floor.takeaways.map((takeaway) => takeawaySpot(takeaway.name, takeaway)), ...local];
+  return [
+    ...floor.areas.map(({ id, name, tables }) => ({ id, name, spots: tables.map(tableSpot) })),
+    { id: 'takeaway', name: floorText.takeaway.title, spots: takeaways },
+  ].filter(({ spots }) => spots.length > 0);
+}
+
+export function stateOf({ table, visit }: Spot): TableState {
+  return table?.state ?? (visit ? 'occupied' : 'free');
+}
+
+export function stateWordOf(spot: Spot): string {
+  if (spot.table) return floorText.states[spot.table.state];
+  if (!spot.visit) return floorText.takeaway.fresh;
+  return spot.openBillIds.length === 0 ? floorText.paid : floorText.takeaway.unpaid;
+}
+
+export function seatedFor({ visit }: Spot, now: number): string | undefined {
+  return visit ? floorText.duration(wholeMinutes(now - visit.openedAt)) : undefined;
+}

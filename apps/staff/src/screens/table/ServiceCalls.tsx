@@ -1,0 +1,66 @@
+import type { Visit } from '@garson/contract';
+import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactElement } from 'react';
+import { coursesOf, unitsOf } from '../../cart/cart';
+import { useOnline } from '../../data/useOnline';
+import { floorText } from '../../text/floor';
+import { tableText } from '../../text/table';
+import { Banner, useToast } from '../../ui';
+import { awaitsServing, unvoidedLines } from './lineState';
+import { useTableCommand } from './useTableCommand';
+
+const listOf = (lines: readonly { qty: number; name: string }[]): string =>
+  lines.map(({ qty, name }) => `${qty} ${name}`).join(', ');
+
+/** What the party is waiting for its waiter to do: carry ready food, or fire a held course. */
+export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
+  const disabled = !useOnline();
+  const serve = useTableCommand('orders.markServed');
+  const fire = useTableCommand('orders.fire');
+  const toast = useToast();
+  const lines = unvoidedLines(visit);
+  const ready = lines.filter(awaitsServing);
+  const held = lines.filter((line) => line.held);
+
+  // Named one by one, so that a dish readied a moment ago is not marked unseen.
+  const markServed = (): void =>
+    void serve.run({ visitId: visit.id, orderLineIds: [...new Set(ready.map((line) => line.orderLineId))] });
+
+  const fireCourse = async (course: number): Promise<void> => {
+    if (await fire.run({ visitId: visit.id, course })) toast({ message: tableText.fired(course) });
+  };
+
+  return (
+    <>
+      {ready.length > 0 && (
+        <Banner
+          tone="ready"
+          icon={ConciergeBell}
+          title={floorText.ready(unitsOf(ready))}
+          detail={listOf(ready)}
+          action={{
+            label: visit.tableId ? tableText.line.served : tableText.handedOver,
+            disabled: disabled || serve.pending,
+            onPress: markServed,
+          }}
+        />
+      )}
+      {coursesOf(held).map((course) => (
+        <Banner
+          key={course}
+          tone="waiting"
+          icon={Pause}
+          title={tableText.held(course)}
+          detail={listOf(held.filter((line) => line.course === course))}
+          action={{
+            label: tableText.fire,
+            accessibilityLabel: tableText.fireCourse(course),
+            disabled: disabled || fire.pending,
+            onPress: () => void fireCourse(course),
+          }}
+        />
+      ))}
+    </>
+  );
+}

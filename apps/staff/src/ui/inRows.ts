@@ -1,0 +1,6 @@
+/** Lays a grid out as rows, which a list can then draw only as they come into view. */
+export function inRows<Item>(items: readonly Item[], columns: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
+}
