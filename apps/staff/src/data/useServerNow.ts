@@ -5,7 +5,7 @@ import { useDevice } from '../device/deviceContext';
 export function useServerNow(everyMs: number): number {
   const { link, services } = useDevice();
   const [tick, advance] = useReducer((count: number) => count + 1, 0);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: each tick sets the timer for the next
+  // Each tick sets the timer for the next.
   useEffect(() => services.clock.after(everyMs, advance), [services, everyMs, tick]);
   return link.api.serverNow();
 }

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { useDevice } from '../device/deviceContext';
 import { useAppSelector } from '../device/store';
 import { useSessionState } from '../session/useSession';
-import { storedSlice } from '../storage/storedSlice';
 import { mayDiscard, mayRelease } from './queueRights';
 import type { OrderDetails, StaffOrder } from './queueSlice';
 
@@ -29,7 +28,7 @@ const succeeds = (work: Promise<unknown>): Promise<boolean> =>
   );
 
 export function useOutbox(): OutboxView {
-  const { queue, link, store } = useDevice();
+  const { queue, link, values } = useDevice();
   const session = useSessionState();
   const orders = useAppSelector((state) => state.queue);
 
@@ -47,7 +46,7 @@ export function useOutbox(): OutboxView {
         const saved = await succeeds(
           outbox.enqueue({ ...order, clientId, payload, cartKey, author, branchId: session.branchId }),
         );
-        if (saved) store.dispatch(storedSlice.actions.changed({ key: cartKey, value: undefined }));
+        if (saved) void values.set(cartKey, undefined);
         return saved;
       },
       takeBack: async (clientId, cartKey, cart) =>
@@ -57,7 +56,7 @@ export function useOutbox(): OutboxView {
       release: async (clientId) =>
         passes(clientId, (order) => mayRelease(session, order)) && succeeds(outbox.release(clientId, id)),
     };
-  }, [queue, link, store, session]);
+  }, [queue, link, values, session]);
 
   return useMemo(() => ({ orders, ...actions }), [orders, actions]);
 }

@@ -24,8 +24,9 @@ export function createSqliteDriver(db: SqliteConnection): object {
     db.getAllSync<{ user_version: number }>('pragma user_version', [])[0]?.user_version ?? 0;
 
   function migrate(sql: string, from: number, to: number): void {
-    // Given a version that it cannot migrate, WatermelonDB starts afresh, which would erase unsent orders.
-    if (storedVersion() !== from) throw new Error(`No migration from storage version ${storedVersion()} to ${to}`);
+    // Given a version that it cannot migrate, WatermelonDB starts afresh or relabels it. Either risks unsent orders.
+    if (storedVersion() !== from || from > to)
+      throw new Error(`No migration from storage version ${storedVersion()} to ${to}`);
     db.withTransactionSync(() => db.execSync(`${sql}; pragma user_version = ${to};`));
   }
 

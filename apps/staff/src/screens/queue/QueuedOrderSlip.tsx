@@ -1,6 +1,7 @@
 import { formatTime } from '@garson/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useState } from 'react';
+import { placeOfOrder } from '../../cart/place';
 import { useStack } from '../../navigation/useStack';
 import { isStranded, mayDiscard, mayRelease } from '../../outbox/queueRights';
 import type { StaffOrder } from '../../outbox/queueSlice';
@@ -9,6 +10,7 @@ import { useCan } from '../../session/useCan';
 import { useSessionState } from '../../session/useSession';
 import { queueText as text } from '../../text/queue';
 import { Badge, Button, makeStyles, Stack, space, Text } from '../../ui';
+import { useFloor } from '../floor/useFloor';
 import { DiscardSheet } from './DiscardSheet';
 
 export function QueuedOrderSlip({ order }: { order: StaffOrder }): ReactElement {
@@ -16,6 +18,7 @@ export function QueuedOrderSlip({ order }: { order: StaffOrder }): ReactElement 
   const session = useSessionState();
   const serves = useCan('serve');
   const stack = useStack();
+  const { data: floor } = useFloor();
   const { release } = useOutbox();
   const [discarding, setDiscarding] = useState(false);
 
@@ -43,7 +46,6 @@ export function QueuedOrderSlip({ order }: { order: StaffOrder }): ReactElement 
         {payload.takenAt ? `${author.name} · ${formatTime(payload.takenAt, utcOffsetMinutes)}` : author.name}
       </Text>
       {cart.lines.map(({ qty, name, note }, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: a queued order's lines never change
         <Text key={index} tone={index === order.refusedLineIndex ? 'danger' : 'ink'}>
           <Text bold>{`${qty} × `}</Text>
           {name}
@@ -63,7 +65,9 @@ export function QueuedOrderSlip({ order }: { order: StaffOrder }): ReactElement 
           {refused &&
             serves &&
             order.branchId === session.branchId &&
-            action(text.edit, 'primary', () => stack.navigate('Table', order.place))}
+            action(text.edit, 'primary', () =>
+              stack.navigate('Table', floor ? placeOfOrder(floor, order) : order.cart.place),
+            )}
         </Stack>
       )}
       {discarding && <DiscardSheet order={order} onClose={() => setDiscarding(false)} />}

@@ -1,0 +1,23 @@
+import { expect, test } from 'vitest';
+import { connectLink, parseConnectLink, parseServerAddress } from './server-address';
+
+test.each([
+  [' 192.168.1.20:3000 ', 'http://192.168.1.20:3000'],
+  ['kasa.local', 'http://kasa.local'],
+  ['POS.Lokanta.com', 'https://pos.lokanta.com'],
+  ['http://pos.lokanta.com/panel/?a=1', 'http://pos.lokanta.com'],
+  ['[fd00::1]:3000', 'http://[fd00::1]:3000'],
+])('%s is the server %s', (typed, origin) => {
+  expect(parseServerAddress(typed)).toBe(origin);
+});
+
+test.each(['', 'iki kelime', 'ftp://kasa', 'javascript:alert(1)', 'https://lokanta.com@other.test', 'kasa:99999'])(
+  '"%s" is no address',
+  (typed) => expect(parseServerAddress(typed)).toBeUndefined(),
+);
+
+test('a connect link gives back its server, and any other link nothing', () => {
+  expect(parseConnectLink(connectLink('http://192.168.1.20:3000'))).toBe('http://192.168.1.20:3000');
+  expect(parseConnectLink('garsonpos://connect?server=%E0%A4%A')).toBeUndefined();
+  expect(parseConnectLink('garsonpos://other?server=kasa')).toBeUndefined();
+});
