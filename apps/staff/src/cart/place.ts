@@ -16,7 +16,13 @@ export interface Spot {
 type Address = Pick<Input<'orders.create'>, 'tableId' | 'visitId' | 'seenTurn' | 'takeawayName' | 'branchId'>;
 
 export function tableSpot(table: FloorTable): Spot {
-  return { place: { tableId: table.id }, label: table.label, table, visit: table.visit, openBillIds: table.openBillIds };
+  return {
+    place: { tableId: table.id },
+    label: table.label,
+    table,
+    visit: table.visit,
+    openBillIds: table.openBillIds,
+  };
 }
 
 export function takeawaySpot(name: string, takeaway?: Floor['takeaways'][number]): Spot {

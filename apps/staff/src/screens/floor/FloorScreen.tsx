@@ -29,15 +29,18 @@ export function FloorScreen(): ReactElement {
       title={floorText.title}
       subtitle={`${branch.name} · ${user.name}`}
       actions={
-        <>{floor && (
-          <Button
-            kind="quiet"
-            icon={ShoppingBag}
-            label={floorText.takeaway.title}
-            accessibilityLabel={floorText.takeaway.open}
-            onPress={() => setNaming(true)}
-          />
-        )}<SwitchUserButton /></>
+        <>
+          {floor && (
+            <Button
+              kind="quiet"
+              icon={ShoppingBag}
+              label={floorText.takeaway.title}
+              accessibilityLabel={floorText.takeaway.open}
+              onPress={() => setNaming(true)}
+            />
+          )}
+          <SwitchUserButton />
+        </>
       }
       banner={<ConnectionBanner />}
     >
@@ -76,7 +79,9 @@ function Tables({ floor, onOpen }: { floor: Floor; onOpen: (place: Place) => voi
       ? groups
           .map((group) => ({
             ...group,
-            spots: group.spots.filter(({ visit, place }) => visit?.waiter?.id === user.id || unsent.has(placeKey(place))),
+            spots: group.spots.filter(
+              ({ visit, place }) => visit?.waiter?.id === user.id || unsent.has(placeKey(place)),
+            ),
           }))
           .filter(({ spots }) => spots.length > 0)
       : groups.filter(({ id }) => filter === ALL || id === filter);

@@ -85,7 +85,12 @@ export const TableSlip = memo(function TableSlip({ spot, seated, unsent, onOpen 
         )}
       </View>
       {unsent && (
-        <Text variant="caption" bold tone="paper" style={[styles.unsent, { backgroundColor: colors[UNSENT_TONES[unsent]] }]}>
+        <Text
+          variant="caption"
+          bold
+          tone="paper"
+          style={[styles.unsent, { backgroundColor: colors[UNSENT_TONES[unsent]] }]}
+        >
           {floorText.unsent[unsent]}
         </Text>
       )}

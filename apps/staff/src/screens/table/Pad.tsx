@@ -1,5 +1,6 @@
 import type { Menu, Visit } from '@garson/contract';
 import NotepadText from 'lucide-react-native/icons/notepad-text';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { CartLines } from '../../cart/CartLines';
@@ -7,7 +8,6 @@ import { placeKey, placeOfOrder, type Spot } from '../../cart/place';
 import { useCartFilled } from '../../cart/useCart';
 import type { Remote } from '../../data/remote';
 import { useOnline } from '../../data/useOnline';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useOutbox } from '../../outbox/useOutbox';
 import { useSession } from '../../session/useSession';
 import { orderText } from '../../text/order';
@@ -74,7 +74,13 @@ export function Pad({ spot, visit, menu, picker, onRepeat, onLine }: Props): Rea
         <SentOrder key={order.id} order={order} last={order === lastRound} onRepeat={onRepeat} onLine={onLine} />
       ))}
       {visit.isLoading && <LoadingState />}
-      {visit.error && !visit.data && (online ? <ErrorState message={visit.error.message} onRetry={visit.refetch} /> : <EmptyState icon={WifiOff} title={tableText.ordersOffline} />)}
+      {visit.error &&
+        !visit.data &&
+        (online ? (
+          <ErrorState message={visit.error.message} onRetry={visit.refetch} />
+        ) : (
+          <EmptyState icon={WifiOff} title={tableText.ordersOffline} />
+        ))}
       {!spot.visit && !filled && queued.length === 0 && (
         <EmptyState icon={NotepadText} title={tableText.noOrders} detail={tableText.noOrdersDetail} />
       )}

@@ -56,7 +56,12 @@ export const SentOrder = memo(function SentOrder({ order, last, onRepeat, onLine
           </Text>
         </View>
         {live.length > 0 && (
-          <Button kind="quiet" icon={Repeat2} label={last ? text.repeatLast : text.repeat} onPress={() => onRepeat(live)} />
+          <Button
+            kind="quiet"
+            icon={Repeat2}
+            label={last ? text.repeatLast : text.repeat}
+            onPress={() => onRepeat(live)}
+          />
         )}
       </View>
       {courses.map((course) => (

@@ -71,7 +71,9 @@ function Table({ spot }: { spot: Spot }): ReactElement {
   const pad = (
     <>
       <Pad spot={spot} visit={visit} menu={menu} picker={picker} onRepeat={repeat} onLine={openLine} />
-      {spot.visit && spot.openBillIds.length > 0 && <RunningTotal visit={spot.visit} onOpenBill={() => toTill('Bill')} />}
+      {spot.visit && spot.openBillIds.length > 0 && (
+        <RunningTotal visit={spot.visit} onOpenBill={() => toTill('Bill')} />
+      )}
       {!twoPanes && <BestSellers state={menuState} picker={picker} />}
       <Footer>
         <MainActions spot={spot} handle={handle} menu={menu} onPay={() => toTill('Payment')} />

@@ -30,7 +30,9 @@ export function TableSheets({ sheet, spot, visit, onRepeat, onSheet }: Props): R
       return <HandOverSheet visit={visit} onClose={onClose} />;
     case 'move':
     case 'join':
-      return visit.tableId ? <MoveSheet kind={sheet.name} visit={visit} tableId={visit.tableId} onClose={onClose} /> : null;
+      return visit.tableId ? (
+        <MoveSheet kind={sheet.name} visit={visit} tableId={visit.tableId} onClose={onClose} />
+      ) : null;
     case 'moveLines':
       return <MoveLinesSheet visit={visit} firstLineId={sheet.lineId} onClose={onClose} />;
     case 'whichBill':
