@@ -1,6 +1,7 @@
 import { Refusal } from '@garson/domain';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { addMenuCommand } from './commands/menu';
 import { inTurkish } from './in-turkish';
 import { OperatorError } from './operator-error';
 
@@ -10,6 +11,8 @@ process.umask(0o077);
 const program = inTurkish(new Command('garson-pos'))
   .description('Kafe ve restoranlar için sipariş, mutfak ve kasa sistemi.')
   .version(version, '-v, --version', 'sürümü gösterir');
+
+addMenuCommand(program);
 
 try {
   await program.parseAsync();

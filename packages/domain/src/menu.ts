@@ -110,3 +110,8 @@ export function priceLine(
   }
   return { options, unitPrice };
 }
+
+/** A row of a menu file as its owner would find it in Excel: `12. satır`, or `Tatlılar, 12. satır`. */
+export function rowLabel({ sheet, row }: { sheet: string | null; row: number }): string {
+  return `${sheet === null ? '' : `${sheet}, `}${row}. satır`;
+}
