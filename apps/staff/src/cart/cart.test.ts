@@ -83,8 +83,8 @@ describe("an order's address", () => {
       },
     ],
     takeaways: [
-      { name: 'Ali', visit: { id: 'unpaid' }, openBillIds: ['b2'] },
-      { name: 'Ece', visit: { id: 'paid' }, openBillIds: [] },
+      { name: 'Gel-al: Ali', visit: { id: 'unpaid' }, openBillIds: ['b2'] },
+      { name: 'Gel-al: Ece', visit: { id: 'paid' }, openBillIds: [] },
     ],
   };
 

@@ -1,5 +1,5 @@
 import type { Floor, FloorTable, FloorVisit, Input } from '@garson/contract';
-import { placeLabel } from '@garson/domain';
+import { takeawayLabel } from '@garson/domain';
 
 /** Where an order goes. A takeaway has no `visitId` until its first order has arrived. */
 export type Place = { tableId: string } | { takeawayName: string; visitId?: string | undefined };
@@ -25,21 +25,20 @@ export function tableSpot(table: FloorTable): Spot {
   };
 }
 
-export function takeawaySpot(name: string, takeaway?: Floor['takeaways'][number]): Spot {
-  return {
-    place: { takeawayName: name, visitId: takeaway?.visit.id },
-    label: placeLabel(null, name),
-    table: null,
-    visit: takeaway?.visit ?? null,
-    openBillIds: takeaway?.openBillIds ?? [],
-  };
+export function takeawaySpots(floor: Floor): Spot[] {
+  return floor.takeaways.map(({ name: label, visit, openBillIds }) => {
+    const place = { takeawayName: label.replace(takeawayLabel(''), ''), visitId: visit.id };
+    return { place, label, table: null, visit, openBillIds };
+  });
+}
+
+/** A takeaway that the server does not know of. */
+export function newTakeawaySpot(takeawayName: string): Spot {
+  return { place: { takeawayName }, label: takeawayLabel(takeawayName), table: null, visit: null, openBillIds: [] };
 }
 
 export function spotsOf(floor: Floor): Spot[] {
-  return [
-    ...floor.areas.flatMap((area) => area.tables.map(tableSpot)),
-    ...floor.takeaways.map((takeaway) => takeawaySpot(takeaway.name, takeaway)),
-  ];
+  return [...floor.areas.flatMap((area) => area.tables.map(tableSpot)), ...takeawaySpots(floor)];
 }
 
 /** Null for a table that was removed. A takeaway that has left is an empty place again. */
@@ -48,8 +47,8 @@ export function findSpot(floor: Floor, place: Place): Spot | null {
     const table = floor.areas.flatMap((area) => area.tables).find(({ id }) => id === place.tableId);
     return table ? tableSpot(table) : null;
   }
-  const named = floor.takeaways.filter(({ name }) => name === place.takeawayName);
-  return takeawaySpot(place.takeawayName, named.find(({ visit }) => visit.id === place.visitId) ?? named[0]);
+  const named = takeawaySpots(floor).filter((spot) => placeKey(spot.place) === placeKey(place));
+  return named.find(({ visit }) => visit?.id === place.visitId) ?? named[0] ?? newTakeawaySpot(place.takeawayName);
 }
 
 /** Names the party that the waiter sees, so that a late order can never land on the next one's bill. */

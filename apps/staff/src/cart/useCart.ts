@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useDevice } from '../device/deviceContext';
 import { useAppSelector } from '../device/store';
@@ -19,10 +19,12 @@ function useKeyPrefix(): string {
   return `cart:${user.id}:${branch.id}:`;
 }
 
-export function useCartHandle(place: Place): CartHandle {
+export function useCartHandle(at: Place): CartHandle {
+  // A place is built anew at every push, so the first one is kept for as long as it names the same cart.
+  const [place, setPlace] = useState(at);
+  if (placeKey(place) !== placeKey(at)) setPlace(at);
   const { values, services } = useDevice();
   const key = useKeyPrefix() + placeKey(place);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: the key stands for the place, which is rebuilt at every push
   return useMemo(
     () => ({
       key,
@@ -32,7 +34,7 @@ export function useCartHandle(place: Place): CartHandle {
         void values.set(key, cart.lines.length > 0 || cart.guestCount ? cart : undefined);
       },
     }),
-    [key, values, services],
+    [key, place, values, services],
   );
 }
 

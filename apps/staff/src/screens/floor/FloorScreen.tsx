@@ -7,6 +7,7 @@ import { type Place, placeKey } from '../../cart/place';
 import { useDraftPlaces } from '../../cart/useCart';
 import { useStack } from '../../navigation/useStack';
 import { useOutbox } from '../../outbox/useOutbox';
+import { UnprintedTickets } from '../../printing/UnprintedTickets';
 import { SwitchUserButton } from '../../session/SwitchUserButton';
 import { useSession } from '../../session/useSession';
 import { floorText } from '../../text/floor';
@@ -42,13 +43,18 @@ export function FloorScreen(): ReactElement {
           <SwitchUserButton />
         </>
       }
-      banner={<ConnectionBanner />}
+      banner={
+        <>
+          <ConnectionBanner />
+          <UnprintedTickets />
+        </>
+      }
     >
       {floor && <Tables floor={floor} onOpen={open} />}
       {!floor && (error ? <ErrorState message={error.message} onRetry={refetch} /> : <LoadingState />)}
       {floor && naming && (
         <TakeawaySheet
-          takenNames={floor.takeaways.map(({ name }) => name)}
+          takenLabels={floor.takeaways.map(({ name }) => name)}
           onClose={() => setNaming(false)}
           onStart={(takeawayName) => {
             setNaming(false);

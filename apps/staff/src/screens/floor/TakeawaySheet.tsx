@@ -1,4 +1,4 @@
-import { foldText, LIMITS } from '@garson/domain';
+import { foldText, LIMITS, takeawayLabel } from '@garson/domain';
 import { type ReactElement, useState } from 'react';
 import { floorText } from '../../text/floor';
 import { Button, Field, Sheet } from '../../ui';
@@ -7,19 +7,19 @@ const text = floorText.takeaway;
 
 interface Props {
   /** The name is all that the kitchen and the counter have to tell two takeaways apart. */
-  takenNames: readonly string[];
+  takenLabels: readonly string[];
   onStart: (name: string) => void;
   onClose: () => void;
 }
 
-export function TakeawaySheet({ takenNames, onStart, onClose }: Props): ReactElement {
+export function TakeawaySheet({ takenLabels, onStart, onClose }: Props): ReactElement {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
 
   const start = (): void => {
     const name = typed.normalize('NFC').replace(/\s+/g, ' ').trim();
     if (name === '') setError(text.nameMissing);
-    else if (takenNames.some((taken) => foldText(taken) === foldText(name))) setError(text.nameTaken);
+    else if (takenLabels.some((taken) => foldText(taken) === foldText(takeawayLabel(name)))) setError(text.nameTaken);
     else onStart(name);
   };
 

@@ -1,6 +1,14 @@
 import type { Floor } from '@garson/contract';
 import { type TableState, wholeMinutes } from '@garson/domain';
-import { type Place, placeKey, placeOfOrder, type Spot, tableSpot, takeawaySpot } from '../../cart/place';
+import {
+  newTakeawaySpot,
+  type Place,
+  placeKey,
+  placeOfOrder,
+  type Spot,
+  tableSpot,
+  takeawaySpots,
+} from '../../cart/place';
 import type { StaffOrder } from '../../outbox/queueSlice';
 import { floorText } from '../../text/floor';
 
@@ -29,15 +37,15 @@ export function unsentByPlace(floor: Floor, drafts: readonly Place[], orders: re
 
 /** The areas, then the takeaways: those on the server, and those that only this device knows of yet. */
 export function groupsOf(floor: Floor, unsent: UnsentByPlace): SlipGroup[] {
-  const local = [...unsent.values()].flatMap(({ place }) =>
-    'takeawayName' in place && !floor.takeaways.some(({ name }) => name === place.takeawayName)
-      ? [takeawaySpot(place.takeawayName)]
+  const known = takeawaySpots(floor);
+  const local = [...unsent].flatMap(([key, { place }]) =>
+    'takeawayName' in place && !known.some((spot) => placeKey(spot.place) === key)
+      ? [newTakeawaySpot(place.takeawayName)]
       : [],
   );
-  const takeaways = [...floor.takeaways.map((takeaway) => takeawaySpot(takeaway.name, takeaway)), ...local];
   return [
     ...floor.areas.map(({ id, name, tables }) => ({ id, name, spots: tables.map(tableSpot) })),
-    { id: 'takeaway', name: floorText.takeaway.title, spots: takeaways },
+    { id: 'takeaway', name: floorText.takeaway.title, spots: [...known, ...local] },
   ].filter(({ spots }) => spots.length > 0);
 }
 

@@ -9,6 +9,7 @@ import { useCartFilled } from '../../cart/useCart';
 import type { Remote } from '../../data/remote';
 import { useOnline } from '../../data/useOnline';
 import { useOutbox } from '../../outbox/useOutbox';
+import { UnprintedTickets } from '../../printing/UnprintedTickets';
 import { useSession } from '../../session/useSession';
 import { orderText } from '../../text/order';
 import { tableText } from '../../text/table';
@@ -69,6 +70,7 @@ export function Pad({ spot, visit, menu, picker, onRepeat, onLine }: Props): Rea
       {queued.map((order) => (
         <QueuedOrderCard key={order.clientId} order={order} place={spot.place} />
       ))}
+      {spot.visit && <UnprintedTickets visitId={spot.visit.id} />}
       {visit.data && <ServiceCalls visit={visit.data} />}
       {sent.map((order) => (
         <SentOrder key={order.id} order={order} last={order === lastRound} onRepeat={onRepeat} onLine={onLine} />

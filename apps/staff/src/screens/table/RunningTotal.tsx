@@ -8,7 +8,13 @@ import { useCan } from '../../session/useCan';
 import { tableText } from '../../text/table';
 import { Amount, Button, makeStyles, Rule, size, space, Text } from '../../ui';
 
-export function RunningTotal({ visit, onOpenBill }: { visit: FloorVisit; onOpenBill: () => void }): ReactElement {
+interface Props {
+  visit: FloorVisit;
+  billCount: number;
+  onOpenBill: () => void;
+}
+
+export function RunningTotal({ visit, billCount, onOpenBill }: Props): ReactElement {
   const styles = useStyles();
   const online = useOnline();
   const till = useCan('till');
@@ -17,8 +23,14 @@ export function RunningTotal({ visit, onOpenBill }: { visit: FloorVisit; onOpenB
     <View>
       <Rule kind="tear" />
       <View style={styles.strip}>
-        {till && (
-          <Button kind="quiet" icon={ReceiptText} label={tableText.openBill} disabled={!online} onPress={onOpenBill} />
+        {(till || billCount > 1) && (
+          <Button
+            kind="quiet"
+            icon={ReceiptText}
+            label={billCount > 1 ? tableText.bills(billCount) : tableText.openBill}
+            disabled={!online}
+            onPress={onOpenBill}
+          />
         )}
         <View style={styles.figures}>
           <View style={styles.due}>

@@ -10,6 +10,7 @@ import { useServerNow } from '../../data/useServerNow';
 import { useBack } from '../../navigation/useBack';
 import { useParams } from '../../navigation/useParams';
 import { useStack } from '../../navigation/useStack';
+import { PrintBillButton } from '../../printing/PrintButton';
 import { floorText } from '../../text/floor';
 import { tableText } from '../../text/table';
 import { Banner, Footer, IconButton, Panes, Screen, useTwoPanes } from '../../ui';
@@ -62,17 +63,15 @@ function Table({ spot }: { spot: Spot }): ReactElement {
   }
 
   const openLine = useCallback((lineId: string) => setSheet({ name: 'line', lineId }), []);
-  const toTill = (screen: 'Bill' | 'Payment'): void => {
-    const [billId, another] = spot.openBillIds;
-    if (another) setSheet({ name: 'whichBill', screen });
-    else if (billId) stack.navigate(screen, { billId });
-  };
+  const onlyBillId = spot.openBillIds.length === 1 ? spot.openBillIds[0] : undefined;
+  const toTill = (screen: 'Bill' | 'Payment'): void =>
+    onlyBillId ? stack.navigate(screen, { billId: onlyBillId }) : setSheet({ name: 'whichBill', screen });
 
   const pad = (
     <>
       <Pad spot={spot} visit={visit} menu={menu} picker={picker} onRepeat={repeat} onLine={openLine} />
       {spot.visit && spot.openBillIds.length > 0 && (
-        <RunningTotal visit={spot.visit} onOpenBill={() => toTill('Bill')} />
+        <RunningTotal visit={spot.visit} billCount={spot.openBillIds.length} onOpenBill={() => toTill('Bill')} />
       )}
       {!twoPanes && <BestSellers state={menuState} picker={picker} />}
       <Footer>
@@ -86,7 +85,12 @@ function Table({ spot }: { spot: Spot }): ReactElement {
       title={spot.label}
       subtitle={summaryOf(spot, now)}
       onBack={useBack()}
-      actions={<IconButton icon={EllipsisVertical} label={tableText.more} onPress={() => setSheet({ name: 'more' })} />}
+      actions={
+        <>
+          {onlyBillId && <PrintBillButton billId={onlyBillId} />}
+          <IconButton icon={EllipsisVertical} label={tableText.more} onPress={() => setSheet({ name: 'more' })} />
+        </>
+      }
       banner={
         !online && (
           <Banner tone="waiting" icon={WifiOff} title={floorText.connection.offline} detail={tableText.offline} />
