@@ -2,6 +2,7 @@ import { Refusal } from '@garson/domain';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { addMenuCommand } from './commands/menu';
+import { addPrintAgentCommand } from './commands/print-agent';
 import { inTurkish } from './in-turkish';
 import { OperatorError } from './operator-error';
 
@@ -13,6 +14,7 @@ const program = inTurkish(new Command('garson-pos'))
   .version(version, '-v, --version', 'sürümü gösterir');
 
 addMenuCommand(program);
+addPrintAgentCommand(program);
 
 try {
   await program.parseAsync();

@@ -66,20 +66,20 @@ export async function runPrintAgent(options: PrintAgentOptions): Promise<void> {
       try {
         // After an outage the answer is wanted at once, even if nothing has changed.
         work = await server.poll(states, lastProblem === null ? work?.cursor : undefined, interrupted);
-        if (lastProblem !== null) log(`Connected to ${options.serverUrl}`);
+        if (lastProblem !== null) log(`Sunucuya bağlandı: ${options.serverUrl}`);
         lastProblem = null;
         stopping.push(...distribute(work, queues, around));
       } catch (error) {
         if (error instanceof TokenRefusedError) throw error;
         if (interrupted.aborted) continue;
         const problem = describeError(error);
-        if (problem !== lastProblem) log(`Cannot reach ${options.serverUrl} (${problem}); trying again`);
+        if (problem !== lastProblem) log(`Sunucuya ulaşılamıyor (${problem}); yeniden denenecek.`);
         lastProblem = problem;
         await pause(timings.retryPauseMs, signal);
       }
       if (performance.now() >= nextPruneAt) {
         nextPruneAt = performance.now() + PRUNE_EVERY_MS;
-        journal.prune(Date.now()).catch((error: unknown) => log(`Cannot prune the journal: ${describeError(error)}`));
+        journal.prune(Date.now()).catch((error: unknown) => log(`Eski kayıtlar silinemedi: ${describeError(error)}`));
       }
     }
   } finally {

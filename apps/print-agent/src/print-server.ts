@@ -1,8 +1,6 @@
 import { type Input, operations, type Result } from '@garson/contract';
+import { PRINT_POLL_HOLD_MS } from '@garson/domain';
 import type { Attempt } from './journal';
-
-/** The server holds a poll for 20 s at most. */
-const POLL_HOLD_MS = 20_000;
 
 export type PrintWork = Result<'agent.poll'>;
 
@@ -15,7 +13,7 @@ export interface PrintServer {
 
 export class TokenRefusedError extends Error {
   constructor() {
-    super("The server refused this print agent's token. Make a new one in the panel, under Yazıcılar.");
+    super('Sunucu yazdırma anahtarını kabul etmedi. Yönetim panelinde, Yazıcılar sayfasından yeni bir anahtar alın.');
   }
 }
 
@@ -35,7 +33,7 @@ export function connectPrintServer({ serverUrl, token, journalId, timeoutMs }: C
   ): Promise<unknown> {
     // Not AbortSignal.any: Node 20 may collect a timeout inside it before it fires.
     const request = new AbortController();
-    const abort = () => request.abort(new Error('no answer'));
+    const abort = () => request.abort(new Error('yanıt yok'));
     const timer = setTimeout(abort, limitMs);
     signal?.addEventListener('abort', abort);
     try {
@@ -58,7 +56,7 @@ export function connectPrintServer({ serverUrl, token, journalId, timeoutMs }: C
 
   return {
     async poll(states, cursor, signal) {
-      const answer = await post('agent.poll', { journalId, states, cursor }, POLL_HOLD_MS + timeoutMs, signal);
+      const answer = await post('agent.poll', { journalId, states, cursor }, PRINT_POLL_HOLD_MS + timeoutMs, signal);
       return operations['agent.poll'].result.parse(answer);
     },
     async claim({ jobId, attempt }) {

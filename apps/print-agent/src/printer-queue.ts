@@ -1,4 +1,10 @@
-import { isPrinterFault, type PrinterState, type PrintFailure } from '@garson/domain';
+import {
+  describePrintFailure,
+  isPrinterFault,
+  PRINTER_CONDITION_NAMES,
+  type PrinterState,
+  type PrintFailure,
+} from '@garson/domain';
 import { Alarm, pause } from './alarm';
 import { describeError } from './errors';
 import type { Attempt, Journal } from './journal';
@@ -108,7 +114,7 @@ export class PrinterQueue {
     try {
       if (!(await journal.begin(job))) return false;
     } catch (error) {
-      log(`Cannot write the journal: ${describeError(error)}`);
+      log(`Kayıt diske yazılamadı: ${describeError(error)}`);
       return this.#report(job, 'agentError');
     }
     try {
@@ -123,7 +129,8 @@ export class PrinterQueue {
 
   async #report(job: Attempt, outcome: 'printed' | PrintFailure): Promise<true> {
     await this.#around.server.report(job, outcome);
-    if (outcome !== 'printed') this.#around.log(`${this.#address}: job ${job.jobId} failed (${outcome})`);
+    if (outcome !== 'printed')
+      this.#around.log(`${this.#address}: ${describePrintFailure(outcome)} (fiş ${job.jobId})`);
     return true;
   }
 
@@ -149,7 +156,7 @@ export class PrinterQueue {
     if (state === this.#state) return;
     this.#state = state;
     this.#faultSince = isPrinterFault(state) ? (this.#faultSince ?? performance.now()) : null;
-    this.#around.log(`${this.#address}: ${state}${detail ? ` (${detail})` : ''}`);
+    this.#around.log(`${this.#address}: ${PRINTER_CONDITION_NAMES[state]}${detail ? ` (${detail})` : ''}`);
     this.#around.onStateChange();
   }
 }

@@ -41,7 +41,7 @@ export const PRINTER_ADVICE: Partial<Record<PrinterCondition, string>> = {
   offline: 'Yazdırma programının çalıştığı bilgisayara bakın.',
 };
 
-function failureName(failure: PrintFailure): string {
+export function describePrintFailure(failure: PrintFailure): string {
   if (isPrinterFault(failure)) return PRINTER_CONDITION_NAMES[failure];
   if (failure === 'mayHavePrinted') return 'Yarıda kesildi, çıkmış olabilir';
   return failure === 'expired' ? 'Çok bekledi' : 'Yazdırma programı diske yazamıyor';
@@ -54,6 +54,6 @@ export function describePrintProgress({ status, error }: PrintProgress, conditio
   if (status === 'dismissed') return 'Vazgeçildi';
   if (status === 'printing') return 'Yazdırılıyor';
   if (status === 'queued') return cannotPrint(condition) ? `Bekliyor: ${PRINTER_CONDITION_NAMES[condition]}` : 'Sırada';
-  if (error === 'mayHavePrinted') return failureName(error);
-  return error === null ? 'Yazdırılamadı' : `Yazdırılamadı: ${failureName(error)}`;
+  if (error === 'mayHavePrinted') return describePrintFailure(error);
+  return error === null ? 'Yazdırılamadı' : `Yazdırılamadı: ${describePrintFailure(error)}`;
 }

@@ -1,5 +1,7 @@
 /** An agent that has been silent for this long counts as offline. */
 const AGENT_OFFLINE_AFTER_MS = 60_000;
+/** The server answers an agent's poll after this long even if there is no news. */
+export const PRINT_POLL_HOLD_MS = 20_000;
 /** How long an agent has, from its claim, to write a job and report. */
 export const PRINT_LEASE_MS = 30_000;
 /** A printer that is not ready is tried again for this long: enough to change a roll. */

@@ -37,7 +37,7 @@ async function readByte(file: FileHandle, signal: AbortSignal): Promise<number |
  */
 export async function openDevicePrinter(kind: 'usb' | 'serial' | 'windows', path: string): Promise<PrinterLink> {
   if ((kind === 'windows') !== (process.platform === 'win32')) {
-    throw new BadAddressError(`${path} is not a printer on this operating system`);
+    throw new BadAddressError(`${path} bu işletim sisteminde bir yazıcı değil`);
   }
   const access = kind === 'usb' ? constants.O_RDWR : constants.O_WRONLY;
   const file = await open(path, kind === 'windows' ? access : access | constants.O_NONBLOCK | constants.O_NOCTTY);
@@ -45,7 +45,7 @@ export async function openDevicePrinter(kind: 'usb' | 'serial' | 'windows', path
     const stats = await file.stat();
     if (stats.isFile() || stats.isBlockDevice()) {
       await file.close();
-      throw new BadAddressError(`${path} is a file, not a printer`);
+      throw new BadAddressError(`${path} bir yazıcı değil, dosya`);
     }
   }
 

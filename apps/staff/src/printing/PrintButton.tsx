@@ -56,7 +56,9 @@ function PrintButton({ label, pending, enqueue }: Props): ReactElement | null {
 
 export function PrintBillButton({ billId }: { billId: string }): ReactElement {
   const { runOrThrow, pending } = useCommand('printJobs.enqueue');
-  return <PrintButton label={text.printBill} pending={pending} enqueue={(printerId) => runOrThrow({ billId, printerId })} />;
+  return (
+    <PrintButton label={text.printBill} pending={pending} enqueue={(printerId) => runOrThrow({ billId, printerId })} />
+  );
 }
 
 export function PrintDayButton({ date }: { date: string }): ReactElement {

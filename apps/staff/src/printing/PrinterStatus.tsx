@@ -14,7 +14,9 @@ export function PrinterStatus(): ReactElement {
   return (
     <>
       <Section title={text.printers}>
-        {!printers && <Row icon={Printer} title={error ? text.stateUnknown : commonText.loading} subtitle={error?.message} />}
+        {!printers && (
+          <Row icon={Printer} title={error ? text.stateUnknown : commonText.loading} subtitle={error?.message} />
+        )}
         {printers?.length === 0 && <Row icon={Printer} title={text.noPrinters} subtitle={text.noPrintersHint} />}
         {printers?.map((printer) => (
           <PrinterRow key={printer.id} printer={printer} />

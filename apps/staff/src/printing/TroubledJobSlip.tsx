@@ -43,7 +43,7 @@ export function TroubledJobSlip({ job }: { job: TroubledJob }): ReactElement {
       {serves && job.status !== 'printing' && (
         <Stack row wrap gap="sm">
           {failed && action(commonText.retry, 'primary', () => retry.run({ jobId: job.id }))}
-          {action(text.dismiss, 'secondary', () => dismiss.run({ jobId: job.id }))}
+          {action(text.dismiss, 'secondary', () => dismiss.run({ jobIds: [job.id] }))}
           {job.standIns.map(({ id, name }) =>
             action(text.elsewhere(name), 'secondary', () => retry.run({ jobId: job.id, printerId: id })),
           )}

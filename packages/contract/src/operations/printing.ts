@@ -177,17 +177,18 @@ export const printing = {
     result: z.object({ jobs: z.array(printJob) }),
   }),
   'printJobs.retry': command({
-    summary: 'Queue a failed job again, or send a failed or waiting one to another printer. One that may have printed is marked KOPYA.',
+    summary:
+      'Queue a failed job again, or send a failed or waiting one to another printer. One that may have printed is marked KOPYA.',
     access: 'serve',
     branchFrom: ['jobId'],
     input: z.object({ jobId: id, printerId: id.optional() }),
     result: queued,
   }),
   'printJobs.dismiss': command({
-    summary: 'Give up on a job that is waiting or has failed, so that it is neither printed nor shown to staff.',
+    summary: 'Give up on jobs that are waiting or have failed, so that they are neither printed nor shown to staff.',
     access: 'serve',
-    branchFrom: ['jobId'],
-    input: z.object({ jobId: id }),
+    branchFrom: ['jobIds'],
+    input: z.object({ jobIds: z.array(id).min(1).max(100) }),
     result: nothing,
   }),
   'printJobs.list': query({

@@ -47,7 +47,10 @@ function paymentRows({ kind, method, amount, tendered, change }: Payment): Block
 }
 
 function settlementRows(bill: Bill): Block[] {
-  const rows = [...bill.payments.flatMap(paymentRows), ...(bill.writtenOff > 0 ? [figure('Ödenmez', bill.writtenOff)] : [])];
+  const rows = [
+    ...bill.payments.flatMap(paymentRows),
+    ...(bill.writtenOff > 0 ? [figure('Ödenmez', bill.writtenOff)] : []),
+  ];
   if (rows.length === 0) return [];
   return [...rows, { kind: 'row', text: 'KALAN', amount: inLira(bill.remaining), bold: true }];
 }

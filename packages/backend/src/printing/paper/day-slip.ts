@@ -39,7 +39,9 @@ export function daySlip(report: DailyReport, letterhead: Letterhead): PaperDocum
     ),
     ...section(
       'AÇIK ADİSYONLAR (ciro dışı)',
-      openBills.length > 0 ? [figure(`${openBills.length} adisyon`, report.openTotal), figure('Ödenen', report.openPaid)] : [],
+      openBills.length > 0
+        ? [figure(`${openBills.length} adisyon`, report.openTotal), figure('Ödenen', report.openPaid)]
+        : [],
     ),
     ...footer(letterhead),
   ];
