@@ -15,6 +15,8 @@ interface Described<Input extends z.ZodType, Result extends z.ZodType, Who exten
    * Leave it out where the operation concerns the whole business. Guests and agents belong to one branch.
    */
   branchFrom?: readonly string[];
+  /** A query that, given none of `branchFrom`, covers all of the caller's branches. */
+  orAllBranches?: true;
   /** The largest request body in bytes, where the usual limit is too small. */
   bodyLimit?: number;
 }
@@ -22,6 +24,7 @@ interface Described<Input extends z.ZodType, Result extends z.ZodType, Who exten
 export interface Operation extends Described<z.ZodType, z.ZodType, Access> {
   kind: 'query' | 'command' | 'action';
   live?: 'service' | 'setup';
+  personal?: true;
   heavy?: true;
   setup?: true;
 }
@@ -29,6 +32,8 @@ export interface Operation extends Described<z.ZodType, z.ZodType, Access> {
 interface QueryTraits {
   /** Can be watched. A `setup` query is run again only after a `setup` command; a `service` one after any. */
   live?: 'service' | 'setup';
+  /** The result depends on who asks. Without this, all who watch a branch's live query share one run of it. */
+  personal?: true;
   /** May take long, so it runs in a worker on a read-only connection. */
   heavy?: true;
 }
@@ -54,7 +59,7 @@ type WithClientId<Input extends z.ZodType> = z.ZodType<
 export function command<const Spec extends Described<z.ZodObject, z.ZodType, Access> & CommandTraits>(
   spec: Spec,
 ): Omit<Spec, 'input'> & { kind: 'command'; input: WithClientId<Spec['input']> };
-export function command(spec: Described<z.ZodObject, z.ZodType, Access> & CommandTraits): Operation {
+export function command(spec: Described<z.ZodObject, z.ZodType, Access> & CommandTraits): unknown {
   return { ...spec, kind: 'command', input: spec.input.safeExtend({ clientId }) };
 }
 

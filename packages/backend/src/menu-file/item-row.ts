@@ -22,8 +22,9 @@ export function readItemRow(cellOf: (field: Field) => Cell): FileItem | string[]
 
   function read<Value>(field: Field, parse: (cell: Cell) => Value): Value | undefined {
     const cell = cellOf(field);
-    if (cell === null || /^[-–—]?$/.test(cellText(cell))) {
-      if (field === 'name' || field === 'price') problems.push(`${columnTitle(field)}: Boş ya da formülü hatalı.`);
+    const isRequired = field === 'name' || field === 'price';
+    if ((isRequired ? /^$/ : /^[-–—]?$/).test(cellText(cell))) {
+      if (isRequired) problems.push(`${columnTitle(field)}: Boş ya da formülü hatalı.`);
       return undefined;
     }
     try {

@@ -101,7 +101,8 @@ export function readLayout(table: Table, header: Header, firstCategory: string |
     const own = (field: Field): Cell => cells[columns.get(field) ?? -1] ?? null;
     const firstText = cells.map(cellText).find(Boolean) ?? '';
 
-    if (TOTAL.test(foldText(firstText))) return [{ row, kind: 'note', text: firstText }];
+    const isFullyNamed = cellText(own('category')) !== '' && cellText(own('name')) !== '';
+    if (!isFullyNamed && TOTAL.test(foldText(firstText))) return [{ row, kind: 'note', text: firstText }];
     if (heading !== undefined) {
       const next = rows[index + 1];
       const leadsItems = next !== undefined && !isHeading(next);

@@ -23,7 +23,7 @@ const totals = z.object({
   partlyVoidedCount: z.int(),
   /** QR orders that were turned down. */
   rejectedCount: z.int(),
-  /** What the voided lines would have cost. */
+  /** What the closed bills' voided lines would have cost. */
   voided: z.object({ cancelled: money, wasted: money }),
   /** KDV included in the net, by rate. */
   byVatRate: z.array(z.object({ rate: z.int(), amount: money, base: money, vat: money })),
@@ -43,20 +43,27 @@ const shift = z.object({
   difference: money.nullable(),
 });
 
-const openBill = z.object({ id, number: z.int(), tableLabel: z.string(), openedAt: time, total: money, paid: money });
+const openBill = z.object({
+  id,
+  branchName: z.string(),
+  number: z.int(),
+  tableLabel: z.string(),
+  openedAt: time,
+  total: money,
+  paid: money,
+});
 
 const auditEntry = z.object({
   id,
   at: time,
-  branchName: z.string().nullable(),
+  branchName: z.string(),
   action: z.enum(AUDIT_ACTIONS),
   /** What was acted on, in words. */
-  summary: z.string(),
+  detail: z.string(),
   amount: money.nullable(),
   reason: z.string().nullable(),
   billNumber: z.int().nullable(),
-  tableLabel: z.string().nullable(),
-  askedBy: z.string().nullable(),
+  askedBy: z.string(),
   approvedBy: z.string().nullable(),
   /** Done after the bill had been printed for the guest. */
   afterPrint: z.boolean(),
@@ -75,8 +82,8 @@ const report = totals.extend({
   /** At full price, best first. `qty` and `gross` include what was given as ikram. */
   byItem: z.array(z.object({ name: z.string(), qty: z.int(), complimentaryQty: z.int(), gross: money })),
   /** At full price, by who sent or approved the order, best first. */
-  byWaiter: z.array(z.object({ userId: id.nullable(), name: z.string(), qty: z.int(), gross: money })),
-  /** Shifts opened in the range. */
+  byWaiter: z.array(z.object({ userId: id, name: z.string(), qty: z.int(), gross: money })),
+  /** Shifts that closed in the range, and those opened by its end that are still open. */
   shifts: z.array(shift),
   /** Bills opened by the range's end that are still open. They are in none of the figures above. */
   openBills: z.array(openBill),
@@ -117,6 +124,7 @@ export const reports = {
     summary: "Sales between two business days, both included, for one branch or all of the caller's.",
     access: 'manage',
     branchFrom: ['branchId'],
+    orAllBranches: true,
     heavy: true,
     input: period,
     result: report,
@@ -125,6 +133,7 @@ export const reports = {
     summary: 'The same range as an Excel workbook for the accountant.',
     access: 'manage',
     branchFrom: ['branchId'],
+    orAllBranches: true,
     heavy: true,
     input: period,
     result: download,
@@ -133,6 +142,7 @@ export const reports = {
     summary: 'The audit trail, newest first, a page at a time.',
     access: 'manage',
     branchFrom: ['branchId'],
+    orAllBranches: true,
     heavy: true,
     input: period.safeExtend({
       actions: z.array(z.enum(AUDIT_ACTIONS)).max(AUDIT_ACTIONS.length).optional(),
