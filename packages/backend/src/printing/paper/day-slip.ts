@@ -1,4 +1,4 @@
-import type { DailyReport } from '@garson/contract';
+import type { Report } from '@garson/contract';
 import { formatDate, PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@garson/domain';
 import type { Block, PaperDocument } from './document';
 import { deducted, figure, footer, heading, inLira, type Letterhead, section } from './parts';
@@ -7,10 +7,10 @@ function count(text: string, value: number): Block {
   return { kind: 'row', text, amount: `${value}` };
 }
 
-export function daySlip(report: DailyReport, letterhead: Letterhead): PaperDocument {
+export function daySlip(report: Report, letterhead: Letterhead): PaperDocument {
   const { openBills } = report;
   return [
-    ...heading(`GÜN SONU ÖZETİ ${formatDate(report.date)}`, letterhead),
+    ...heading(`GÜN SONU ÖZETİ ${formatDate(report.from)}`, letterhead),
     figure('Brüt satış', report.gross),
     deducted('İkram', report.complimentary),
     deducted('İndirim', report.discounts),

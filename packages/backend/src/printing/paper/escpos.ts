@@ -5,36 +5,45 @@ import type { PaperSettings } from './layout';
 const SCALES = { normal: [1, 1], tall: [1, 2], large: [2, 2] } as const;
 const DRAWER_PULSE = [0x1b, 0x70, 0x00, 0x19, 0xfa];
 
-function selectCodePage(codePage: number): number[] {
-  return [0x1b, 0x74, codePage];
+/** Plain letters are the same on every page, and every printer has page 0. */
+function pageOf({ codePage }: PaperSettings): number {
+  return codePage ?? 0;
 }
 
 /** ESC @, FS ., ESC t: in this order, because a reset puts many clones back into Chinese mode. */
-function preamble(codePage: number): number[] {
-  return [0x1b, 0x40, 0x1c, 0x2e, ...selectCodePage(codePage)];
+function preamble(settings: PaperSettings): number[] {
+  return [0x1b, 0x40, 0x1c, 0x2e, 0x1b, 0x74, pageOf(settings)];
 }
 
-export function encodePaper(lines: PaperLine[], settings: PaperSettings): Uint8Array {
-  // Plain letters are the same on every page, and every printer has page 0.
-  const codePage = settings.codePage ?? 0;
-  const encoder = new ReceiptPrinterEncoder({
+function encoderFor(codePage: number, columns: number): ReceiptPrinterEncoder {
+  return new ReceiptPrinterEncoder({
     language: 'esc-pos',
-    columns: settings.columns,
+    columns,
     codepageMapping: { cp857: codePage },
     newline: '\n',
     feedBeforeCut: 4,
   }).codepage('cp857');
+}
 
-  for (const line of lines) {
-    const [width, height] = SCALES[line.size];
-    encoder.bold(line.bold).invert(line.inverted).size(width, height);
-    if (line.codePage === undefined) encoder.text(line.text);
-    else encoder.raw(selectCodePage(line.codePage)).text(line.text).raw(selectCodePage(codePage));
+export function encodePaper(lines: PaperLine[], settings: PaperSettings): Uint8Array {
+  const parts: Uint8Array[] = [Uint8Array.from(preamble(settings))];
+  let codePage = pageOf(settings);
+  let encoder = encoderFor(codePage, settings.columns);
+
+  for (const { text, size, bold, inverted, codePage: wanted = pageOf(settings) } of lines) {
+    // An encoder knows one number for CP857, and the test slip tries several.
+    if (wanted !== codePage) {
+      parts.push(encoder.encode());
+      codePage = wanted;
+      encoder = encoderFor(codePage, settings.columns);
+    }
+    const [width, height] = SCALES[size];
+    encoder.bold(bold).invert(inverted).size(width, height).text(text);
     encoder.bold(false).invert(false).size(1, 1).newline();
   }
-  return Buffer.concat([Uint8Array.from(preamble(codePage)), encoder.cut('partial').encode()]);
+  return Buffer.concat([...parts, encoder.cut('partial').encode()]);
 }
 
 export function encodeDrawerPulse(settings: PaperSettings): Uint8Array {
-  return Uint8Array.from([...preamble(settings.codePage ?? 0), ...DRAWER_PULSE]);
+  return Uint8Array.from([...preamble(settings), ...DRAWER_PULSE]);
 }

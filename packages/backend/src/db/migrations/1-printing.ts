@@ -1,0 +1,43 @@
+import { BOOLEAN, IN_BRANCH, INT, index, JSON_VALUE, type Migration, mayRefer, refers, TEXT, table } from './ddl';
+
+export const printingTables: Migration = () => [
+  table('printAgents', { ...IN_BRANCH, name: TEXT, tokenHash: `${TEXT} unique`, lastSeenAt: 'bigint' }),
+  table('printers', {
+    ...IN_BRANCH,
+    agentId: mayRefer('printAgents'),
+    name: TEXT,
+    address: TEXT,
+    printsBills: BOOLEAN,
+    opensDrawer: BOOLEAN,
+    columns: INT,
+    codePage: 'bigint',
+    state: TEXT,
+  }),
+  table(
+    'printerStations',
+    { printerId: refers('printers'), stationId: refers('stations') },
+    'primary key ("printerId", "stationId")',
+  ),
+  table('printJobs', {
+    ...IN_BRANCH,
+    printerId: refers('printers'),
+    kind: TEXT,
+    title: TEXT,
+    document: JSON_VALUE,
+    billId: mayRefer('bills'),
+    visitId: mayRefer('visits'),
+    createdBy: mayRefer('users'),
+    status: TEXT,
+    error: 'text',
+    isCopy: BOOLEAN,
+    attempt: INT,
+    journalId: 'text',
+    queuedAt: INT,
+    deadlineAt: INT,
+    settledAt: 'bigint',
+  }),
+  ...['printAgents', 'printers'].map((name) => index(name, ['branchId'])),
+  index('printJobs', ['queuedAt']),
+  index('printJobs', ['branchId', 'queuedAt'], { where: '"settledAt" is null' }),
+  index('printJobs', ['billId'], { where: '"billId" is not null' }),
+];
