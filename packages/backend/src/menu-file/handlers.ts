@@ -1,7 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Handlers } from '../core/context';
 import { menuOf } from '../menu/menu';
-import { applyImport } from './apply';
+import { importMenu } from './apply';
 
 // The spreadsheet libraries are loaded on first use, to keep them out of the server's start-up.
 export const menuFileHandlers: Handlers<'menu.previewImport' | 'menu.import' | 'menu.export' | 'menu.template'> = {
@@ -11,16 +10,7 @@ export const menuFileHandlers: Handlers<'menu.previewImport' | 'menu.import' | '
     return planImport(file, (await menuOf(context)).menu, context.branch.setupVersion);
   },
 
-  'menu.import': {
-    async prepare(_context, { plan }) {
-      // Orders that arrived while a large plan was being validated go first.
-      await setImmediate();
-      return async (context) => {
-        await applyImport(context, plan);
-        return { addedCount: plan.added.length, changedCount: plan.changed.length };
-      };
-    },
-  },
+  'menu.import': importMenu,
 
   async 'menu.export'(context) {
     const { writeMenu } = await import('./export');
