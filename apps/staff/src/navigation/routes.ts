@@ -16,6 +16,7 @@ export type StackParams = {
   Bill: { billId: string };
   Payment: { billId: string };
   Kitchen: undefined;
+  Reports: undefined;
   Queue: undefined;
   Settings: undefined;
 };

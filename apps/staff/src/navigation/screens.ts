@@ -4,13 +4,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType } from 'react';
 import { UnprintedWatcher } from '../printing/UnprintedWatcher';
 import { FloorScreen } from '../screens/floor/FloorScreen';
-import { QueueScreen } from '../screens/queue/QueueScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ReadyAlerts } from '../screens/floor/ReadyAlerts';
 import { OrderEntryScreen } from '../screens/order-entry/OrderEntryScreen';
 import { BestSellersKeeper } from '../screens/order-entry/useMenu';
+import { QueueScreen } from '../screens/queue/QueueScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TableScreen } from '../screens/table/TableScreen';
 import type { Glyph } from '../ui';
+import { lazyScreen } from './lazyScreen';
 import type { StackParams, TabParams } from './routes';
 
 interface Entry {
@@ -38,6 +39,11 @@ export const stackScreens: readonly (Entry & { name: Exclude<keyof StackParams, 
   { name: 'Table', permission: 'serve', component: TableScreen },
   { name: 'OrderEntry', permission: 'serve', component: OrderEntryScreen },
   { name: 'Settings', permission: 'staff', component: SettingsScreen },
+  {
+    name: 'Reports',
+    permission: 'manage',
+    component: lazyScreen(() => import('../screens/reports/ReportsScreen').then((m) => m.ReportsScreen)),
+  },
   { name: 'Queue', permission: 'staff', component: QueueScreen },
 ];
 
