@@ -64,6 +64,7 @@ export class PrinterQueue {
   async #run(): Promise<void> {
     const { timings, log } = this.#around;
     let nextCheckAt = 0;
+    let lastProblem: string | null = null;
     while (!this.#isStopped) {
       const { signal } = this.#alarm;
       const [job] = this.#jobs;
@@ -77,8 +78,11 @@ export class PrinterQueue {
         } else {
           await pause(nextCheckAt - performance.now(), signal);
         }
+        lastProblem = null;
       } catch (error) {
-        log(`${this.#address}: ${describeError(error)}`);
+        const problem = describeError(error);
+        if (problem !== lastProblem) log(`${this.#address}: ${problem}`);
+        lastProblem = problem;
         await pause(timings.retryPauseMs, signal);
       }
     }
@@ -109,7 +113,10 @@ export class PrinterQueue {
     const { server, journal, timings, log } = this.#around;
     const payload = await server.claim(job);
     if (payload === null) return true;
-    if (!link.isOpen()) return false;
+    if (!link.isOpen()) {
+      this.#setState('unreachable');
+      return false;
+    }
 
     try {
       if (!(await journal.begin(job))) return false;

@@ -20,10 +20,9 @@ export interface FakePrinter {
   readonly address: string;
   condition: Condition;
   statusRequests: number;
-  /** Called as the first bytes of a job arrive. */
-  onJobStart: () => void;
   /** Every job received, strictly decoded. Throws if any of them holds what a printer should not be sent. */
   printouts(): Printout[];
+  /** Resets its connections, as a printer does that comes back from a power cut. */
   switchOff(): Promise<void>;
   switchOn(): Promise<void>;
 }
@@ -44,10 +43,7 @@ export async function startFakePrinter(model: Partial<PrinterModel> = {}): Promi
         if (answer !== undefined) socket.write(Buffer.of(answer));
         received = received.subarray(3);
       }
-      if (!hasStarted && received.length >= 3) {
-        hasStarted = true;
-        printer.onJobStart();
-      }
+      hasStarted ||= received.length >= 3;
     });
     socket.on('end', () => {
       if (received.length > 0) jobs.push(received);
@@ -79,12 +75,14 @@ export async function startFakePrinter(model: Partial<PrinterModel> = {}): Promi
     address: `tcp://127.0.0.1:${bound.port}`,
     condition: 'ready',
     statusRequests: 0,
-    onJobStart: () => {},
     printouts: () => jobs.map((job) => decodeJob(job, { columns: 48, turkishCodePage: 13, ...model })),
     async switchOff() {
       if (!server.listening) return;
       const closed = once(server.close(), 'close');
-      for (const socket of [...connections, ...jammed]) socket.destroy();
+      for (const socket of [...connections, ...jammed]) {
+        if (socket.writable) socket.resetAndDestroy();
+        else socket.destroy();
+      }
       await closed;
     },
     async switchOn() {

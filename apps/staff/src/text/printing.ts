@@ -16,6 +16,7 @@ export const printingText = {
   jobUnprinted: (kind: string): string => `${kind} çıkmadı`,
   show: 'Göster',
   dismiss: 'Vazgeç',
+  dismissAll: 'Hepsinden vazgeç',
   elsewhere: (printer: string): string => `Şuradan yazdır: ${printer}`,
   of: (action: string, job: string): string => `${action}: ${job}`,
 };
