@@ -6,7 +6,7 @@ import type { Scope } from './scope';
 
 const AUDIT_PAGE = 100;
 
-type Name = 'reports.daily' | 'reports.range' | 'reports.export' | 'audit.list';
+type Name = 'reports.daily' | 'reports.range' | 'reports.export' | 'audit.people' | 'audit.list';
 
 /** The branch that the caller named and was admitted to, or else all of theirs. One since closed keeps its history. */
 async function scopeOf(
@@ -47,6 +47,15 @@ export const reportHandlers: Handlers<Name> = {
       fileName: `satis-raporu-${scope.from}-${scope.to}.xlsx`,
       content: await writeReport(context, report, days, corrections),
     };
+  },
+
+  async 'audit.people'({ db, user }) {
+    const people = await db
+      .selectFrom('users')
+      .select(['id', 'name'])
+      .where('id', 'in', db.selectFrom('userBranches').select('userId').where('branchId', 'in', user.branchIds))
+      .execute();
+    return { people: people.sort((a, b) => compareText(a.name, b.name)) };
   },
 
   async 'audit.list'(context, input) {

@@ -331,6 +331,13 @@ describe('the audit trail', () => {
     expect(await actionsOf({ from: SATURDAY, to: SATURDAY })).toEqual([]);
   });
 
+  test("offers the business's own staff to filter by", async () => {
+    const r = await restaurant();
+    await addRestaurant(r.backend, { ...TEST_BUSINESS, code: 'rakip' });
+    const { people } = await r.mudur.call('audit.people', {});
+    expect(people.map(({ name }) => name)).toEqual(['Ali', 'Ece', 'Hasan', 'Kerem', 'Murat', 'Nermin', 'Selin']);
+  });
+
   test('pages through entries of the same instant without losing or repeating one', async () => {
     const r = await restaurant();
     const { billId } = await r.order('T1', 'Adana');

@@ -1,7 +1,7 @@
 import { AUDIT_ACTIONS, DAY_MS, LIMITS } from '@garson/domain';
 import { z } from 'zod';
 import { query } from '../define';
-import { businessDate, download, id, money, time } from '../fields';
+import { businessDate, download, id, money, nothing, person, time } from '../fields';
 
 const totals = z.object({
   /** Every unvoided line of the closed bills, at full price. */
@@ -137,6 +137,12 @@ export const reports = {
     heavy: true,
     input: period,
     result: download,
+  }),
+  'audit.people': query({
+    summary: "Whom the audit trail can be filtered by: the staff of the caller's branches, inactive ones too.",
+    access: 'manage',
+    input: nothing,
+    result: z.object({ people: z.array(person) }),
   }),
   'audit.list': query({
     summary: 'The audit trail, newest first, a page at a time.',

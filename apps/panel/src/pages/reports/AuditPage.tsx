@@ -1,0 +1,87 @@
+import type { Api, Input, Profile } from '@garson/contract';
+import { AUDIT_ACTION_NAMES, AUDIT_ACTIONS, CORRECTIONS } from '@garson/domain';
+import { Alert, Button, Checkbox, NativeSelect, SimpleGrid, Stack, Title } from '@mantine/core';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { reportsText } from '../../text/reports';
+import { AuditList } from './AuditList';
+import { ScopeFields } from './ScopeFields';
+import { useScope } from './useScope';
+import { Waiting } from './Waiting';
+
+const text = reportsText.audit;
+
+const ACTION_CHOICES = [
+  { value: '', label: text.allActions, actions: [] },
+  { value: 'corrections', label: text.corrections, actions: [...CORRECTIONS] },
+  ...AUDIT_ACTIONS.map((action) => ({ value: action, label: AUDIT_ACTION_NAMES[action], actions: [action] })),
+];
+
+export function AuditPage({ api, profile, branchId }: { api: Api; profile: Profile; branchId: string }): ReactElement {
+  const { fields, scope, isComplete } = useScope(profile, branchId);
+  const [choice, setChoice] = useState('');
+  const [userId, setUserId] = useState('');
+  const [afterPrintOnly, setAfterPrintOnly] = useState(false);
+  const actions = ACTION_CHOICES.find(({ value }) => value === choice)?.actions;
+  const filter = { ...scope, actions, userId: userId || undefined, afterPrintOnly };
+
+  const people = useQuery({ queryKey: ['audit.people'], queryFn: () => api.call('audit.people', {}) });
+  const trail = useInfiniteQuery({
+    queryKey: ['audit.list', filter],
+    queryFn: ({ pageParam: after }: { pageParam: Input<'audit.list'>['after'] }) =>
+      api.call('audit.list', { ...filter, after }),
+    initialPageParam: undefined,
+    getNextPageParam: ({ next }) => next,
+    enabled: isComplete,
+  });
+  const entries = trail.data?.pages.flatMap((page) => page.entries);
+
+  return (
+    <Stack gap={24}>
+      <Title order={1}>{text.title}</Title>
+      <Stack gap={12}>
+        <SimpleGrid cols={{ base: 2, md: 3 }} spacing={12}>
+          <ScopeFields {...fields} />
+          <NativeSelect
+            label={text.action}
+            value={choice}
+            data={ACTION_CHOICES.map(({ value, label }) => ({ value, label }))}
+            onChange={(event) => setChoice(event.target.value)}
+          />
+          <NativeSelect
+            label={text.person}
+            value={userId}
+            data={[
+              { value: '', label: text.everyone },
+              ...(people.data?.people ?? []).map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            onChange={(event) => setUserId(event.target.value)}
+          />
+        </SimpleGrid>
+        <Checkbox
+          label={text.afterPrintOnly}
+          checked={afterPrintOnly}
+          onChange={(event) => setAfterPrintOnly(event.target.checked)}
+        />
+      </Stack>
+      {entries?.length === 0 && (
+        <Alert role="status" color="gray" title={text.empty}>
+          {text.emptyDetail}
+        </Alert>
+      )}
+      {entries && entries.length > 0 && (
+        <AuditList
+          entries={entries}
+          showsBranch={!scope.branchId}
+          utcOffsetMinutes={profile.business.utcOffsetMinutes}
+        />
+      )}
+      <Waiting query={trail} />
+      {trail.hasNextPage && (
+        <Button variant="default" loading={trail.isFetchingNextPage} onClick={() => trail.fetchNextPage()}>
+          {reportsText.showMore}
+        </Button>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,59 @@
+import { NativeSelect, TextInput } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { reportsText as text } from '../../text/reports';
+import { namedPeriods, PERIOD_NAMES, type Period } from './periods';
+
+/** Without a branch, all of them. */
+export type ReportScope = Period & { branchId?: string | undefined };
+
+interface Props {
+  scope: ReportScope;
+  today: string;
+  branches: readonly { id: string; name: string }[];
+  onChange: (scope: ReportScope) => void;
+}
+
+/** The fields of a grid that its page lays out, so that a page can add filters of its own. */
+export function ScopeFields({ scope, today, branches, onChange }: Props): ReactElement {
+  const periods = namedPeriods(today);
+  const named = PERIOD_NAMES.find((name) => periods[name].from === scope.from && periods[name].to === scope.to);
+  const choices = PERIOD_NAMES.map((value) => ({ value, label: text.periods[value] }));
+
+  function choosePeriod(value: string): void {
+    const name = PERIOD_NAMES.find((candidate) => candidate === value);
+    if (name) onChange({ ...scope, ...periods[name] });
+  }
+
+  return (
+    <>
+      <NativeSelect
+        label={text.period}
+        value={named ?? ''}
+        data={named ? choices : [{ value: '', label: text.customPeriod }, ...choices]}
+        onChange={(event) => choosePeriod(event.target.value)}
+      />
+      {branches.length > 1 ? (
+        <NativeSelect
+          label={text.branch}
+          value={scope.branchId ?? ''}
+          data={[
+            { value: '', label: text.allBranches },
+            ...branches.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          onChange={(event) => onChange({ ...scope, branchId: event.target.value || undefined })}
+        />
+      ) : null}
+      {(['from', 'to'] as const).map((end) => (
+        <TextInput
+          key={end}
+          type="date"
+          label={text[end]}
+          max={today}
+          value={scope[end]}
+          error={scope[end] === '' ? text.dateMissing : undefined}
+          onChange={(event) => onChange({ ...scope, [end]: event.target.value })}
+        />
+      ))}
+    </>
+  );
+}
