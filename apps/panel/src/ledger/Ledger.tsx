@@ -55,7 +55,6 @@ export function Ledger<Row>({ title, rows, columns, shownAtFirst = 10 }: Props<R
         </Table.Thead>
         <Table.Tbody>
           {rows.slice(0, shown).map((row, index) => (
-            // biome-ignore lint/suspicious/noArrayIndexKey: the rows hold no state and are never reordered
             <Table.Tr key={index}>
               {columns.map(({ title, isFigure, cell }) => (
                 <Table.Td key={title} className={isFigure ? classes.figure : undefined}>

@@ -21,7 +21,14 @@ export const reportsText = {
   customPeriod: 'Seçilen günler',
   from: 'İlk gün',
   to: 'Son gün',
-  dateMissing: 'Bir gün seçin.',
+  calendar: {
+    previousMonth: 'Önceki ay',
+    nextMonth: 'Sonraki ay',
+    previousYear: 'Önceki yıl',
+    nextYear: 'Sonraki yıl',
+    previousDecade: 'Önceki on yıl',
+    nextDecade: 'Sonraki on yıl',
+  },
   branch: 'Şube',
   allBranches: 'Tüm şubeler',
 
@@ -81,8 +88,8 @@ export const reportsText = {
     afterPrintOnly: 'Yalnızca hesap yazdırıldıktan sonra yapılanlar',
     afterPrint: 'Hesap yazdırıldıktan sonra',
     reason: (reason: string): string => `Neden: ${reason}`,
-    askedBy: (name: string): string => `İsteyen: ${name}`,
-    approvedBy: (name: string): string => `Onaylayan: ${name}`,
+    people: (askedBy: string, approvedBy: string | null): string =>
+      approvedBy ? `İsteyen: ${askedBy} · Onaylayan: ${approvedBy}` : `Yapan: ${askedBy}`,
     empty: 'Bu süzgeçlere uyan işlem yok',
     emptyDetail: 'Dönemi genişletin ya da süzgeçleri kaldırın.',
   },

@@ -51,7 +51,7 @@ export const reportsText = {
     complimentaryQty > 0 ? `${qty} adet · ${complimentaryQty} ikram` : `${qty} adet`,
   byVatRate: 'KDV',
   vatRate: (rate: number): string => `KDV %${rate}`,
-  vatDetail: (base: string, amount: string): string => `Matrah ${base} · KDV dahil ${amount}`,
+  vatDetail: (base: string, amount: string): string => `Matrah ${base} · Toplam ${amount}`,
 
   shifts: 'Vardiyalar',
   shiftOpen: 'Açık',
@@ -70,6 +70,6 @@ export const reportsText = {
   corrections: 'İndirim, ikram ve iptaller',
   afterPrint: 'Hesap yazdırıldıktan sonra',
   reason: (reason: string): string => `Neden: ${reason}`,
-  askedBy: (name: string): string => `İsteyen: ${name}`,
-  approvedBy: (name: string): string => `Onaylayan: ${name}`,
+  people: (askedBy: string, approvedBy: string | null): string =>
+    approvedBy ? `İsteyen: ${askedBy} · Onaylayan: ${approvedBy}` : `Yapan: ${askedBy}`,
 };

@@ -20,8 +20,7 @@ export function AuditList({ entries, showsBranch, utcOffsetMinutes }: Props): Re
       formatDateTime(at, utcOffsetMinutes),
       showsBranch && branchName,
       billNumber !== null && reportsText.bill(billNumber),
-      text.askedBy(askedBy),
-      approvedBy && text.approvedBy(approvedBy),
+      text.people(askedBy, approvedBy),
     ]
       .filter(Boolean)
       .join(' · ');

@@ -18,7 +18,8 @@ const ACTION_CHOICES = [
 ];
 
 export function AuditPage({ api, profile, branchId }: { api: Api; profile: Profile; branchId: string }): ReactElement {
-  const { fields, scope, isComplete } = useScope(profile, branchId);
+  const fields = useScope(profile, branchId);
+  const { scope } = fields;
   const [choice, setChoice] = useState('');
   const [userId, setUserId] = useState('');
   const [afterPrintOnly, setAfterPrintOnly] = useState(false);
@@ -32,7 +33,6 @@ export function AuditPage({ api, profile, branchId }: { api: Api; profile: Profi
       api.call('audit.list', { ...filter, after }),
     initialPageParam: undefined,
     getNextPageParam: ({ next }) => next,
-    enabled: isComplete,
   });
   const entries = trail.data?.pages.flatMap((page) => page.entries);
 

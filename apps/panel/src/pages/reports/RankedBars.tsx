@@ -25,7 +25,7 @@ export function RankedBars({ title, bars }: Props): ReactElement | null {
             <Group justify="space-between" align="baseline" gap={12} wrap="nowrap">
               <Text style={{ overflowWrap: 'anywhere' }}>
                 {label}{' '}
-                <Text span fz={13} c="dimmed">
+                <Text span display="inline-block" fz={13} c="dimmed">
                   {detail}
                 </Text>
               </Text>

@@ -18,11 +18,11 @@ export function ReportsPage({
   profile: Profile;
   branchId: string;
 }): ReactElement {
-  const { fields, scope, isComplete } = useScope(profile, branchId);
+  const fields = useScope(profile, branchId);
+  const { scope } = fields;
   const report = useQuery({
     queryKey: ['reports.range', scope],
     queryFn: () => api.call('reports.range', scope),
-    enabled: isComplete,
   });
   return (
     <Stack gap={24}>

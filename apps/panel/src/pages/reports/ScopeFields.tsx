@@ -1,4 +1,7 @@
-import { NativeSelect, TextInput } from '@mantine/core';
+import '@mantine/dates/styles.css';
+import 'dayjs/locale/tr';
+import { NativeSelect } from '@mantine/core';
+import { DatePickerInput } from '@mantine/dates';
 import type { ReactElement } from 'react';
 import { reportsText as text } from '../../text/reports';
 import { namedPeriods, PERIOD_NAMES, type Period } from './periods';
@@ -24,6 +27,13 @@ export function ScopeFields({ scope, today, branches, onChange }: Props): ReactE
     if (name) onChange({ ...scope, ...periods[name] });
   }
 
+  /** A day picked beyond the other end takes that end along. */
+  function chooseDay(end: keyof Period, date: string): void {
+    const from = end === 'from' || date < scope.from ? date : scope.from;
+    const to = end === 'to' || date > scope.to ? date : scope.to;
+    onChange({ ...scope, from, to });
+  }
+
   return (
     <>
       <NativeSelect
@@ -44,14 +54,15 @@ export function ScopeFields({ scope, today, branches, onChange }: Props): ReactE
         />
       ) : null}
       {(['from', 'to'] as const).map((end) => (
-        <TextInput
+        <DatePickerInput
           key={end}
-          type="date"
+          locale="tr"
+          valueFormat="DD.MM.YYYY"
           label={text[end]}
-          max={today}
+          ariaLabels={text.calendar}
+          maxDate={today}
           value={scope[end]}
-          error={scope[end] === '' ? text.dateMissing : undefined}
-          onChange={(event) => onChange({ ...scope, [end]: event.target.value })}
+          onChange={(date) => date && chooseDay(end, date)}
         />
       ))}
     </>

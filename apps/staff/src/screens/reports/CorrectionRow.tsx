@@ -27,7 +27,7 @@ export function CorrectionRow({ entry }: { entry: AuditEntry }): ReactElement {
         {joined([formatTime(entry.at, utcOffsetMinutes), billNumber !== null && text.bill(billNumber)])}
       </Text>
       <Text variant="caption" tone="pencil">
-        {joined([text.askedBy(askedBy), approvedBy && text.approvedBy(approvedBy)])}
+        {text.people(askedBy, approvedBy)}
       </Text>
       {entry.afterPrint && (
         <View style={styles.flag}>
