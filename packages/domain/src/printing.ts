@@ -44,6 +44,10 @@ export function isKitchenSlip(kind: PrintJobKind): boolean {
   return kind === 'ticket' || kind === 'void' || kind === 'fire' || kind === 'move';
 }
 
+export function isAgentOnline(lastSeenAt: number | null, now: number): boolean {
+  return lastSeenAt !== null && now - lastSeenAt < AGENT_OFFLINE_AFTER_MS;
+}
+
 export type PrinterCondition = PrinterState | 'offline' | 'preview';
 
 /** What staff are told of a printer: its last reported state holds only while its agent is heard from. */
@@ -52,8 +56,7 @@ export function printerCondition(
   now: number,
 ): PrinterCondition {
   if (printer.agentId === null) return 'preview';
-  if (printer.lastSeenAt === null || now - printer.lastSeenAt >= AGENT_OFFLINE_AFTER_MS) return 'offline';
-  return printer.state;
+  return isAgentOnline(printer.lastSeenAt, now) ? printer.state : 'offline';
 }
 
 export function cannotPrint(condition: PrinterCondition): boolean {
