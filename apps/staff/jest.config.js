@@ -8,6 +8,9 @@ const shipsAsEsm = [
   'immer',
   'react-redux',
   '@reduxjs',
+  'uuid',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (platform) => ({

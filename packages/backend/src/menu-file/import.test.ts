@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { Restaurant } from '../testing';
+import { type Restaurant, TEST_BUSINESS } from '../testing';
 import { restaurant } from '../testing/vitest';
 
 const csv = (...lines: string[]) => Buffer.from(lines.join('\n')).toString('base64');
@@ -85,11 +85,10 @@ test('a bare price list updates items where they are, and a row can move one', a
 });
 
 test('an export imports back unchanged, and carries the menu to another branch', async () => {
-  const r = await restaurant();
-  const { categoryId } = r.item('Su');
-  for (const name of ['=1+1', '007', 'Toplam', '"Özel" <çay> & simit', '-']) {
-    await r.patron.call('items.create', { categoryId, name, price: 1234_56, stationId: null });
-  }
+  const blueprint = structuredClone(TEST_BUSINESS);
+  const awkward = ['=1+1', '007', 'Toplam', '"Özel" <çay> & simit', '-'].map((name) => ({ name, price: 1234_56 }));
+  blueprint.branches[0].categories.push({ name: 'Diğer', items: awkward });
+  const r = await restaurant({ blueprint });
   await importFile(
     r,
     csv('Ürün;Fiyat;Açıklama;İçindekiler;Kalori;Domuz;KDV', 'Künefe;0;Sıcak  gelir;Peynir;640;Hayır;1'),

@@ -42,6 +42,19 @@ export function ScopeFields({ scope, today, branches, onChange }: Props): ReactE
         data={named ? choices : [{ value: '', label: text.customPeriod }, ...choices]}
         onChange={(event) => choosePeriod(event.target.value)}
       />
+      {(['from', 'to'] as const).map((end) => (
+        <DatePickerInput
+          key={end}
+          locale="tr"
+          weekendDays={[]}
+          valueFormat="DD.MM.YYYY"
+          label={text[end]}
+          ariaLabels={text.calendar}
+          maxDate={today}
+          value={scope[end]}
+          onChange={(date) => date && chooseDay(end, date)}
+        />
+      ))}
       {branches.length > 1 ? (
         <NativeSelect
           label={text.branch}
@@ -53,18 +66,6 @@ export function ScopeFields({ scope, today, branches, onChange }: Props): ReactE
           onChange={(event) => onChange({ ...scope, branchId: event.target.value || undefined })}
         />
       ) : null}
-      {(['from', 'to'] as const).map((end) => (
-        <DatePickerInput
-          key={end}
-          locale="tr"
-          valueFormat="DD.MM.YYYY"
-          label={text[end]}
-          ariaLabels={text.calendar}
-          maxDate={today}
-          value={scope[end]}
-          onChange={(date) => date && chooseDay(end, date)}
-        />
-      ))}
     </>
   );
 }
