@@ -73,7 +73,7 @@ function headingTest(rows: Row[], columns: Map<Field, number>): (row: Row) => bo
   const [opening] = rows;
   const namesCanHead = !hasCategoryColumn && opening?.heading === cellText(opening?.cells[nameColumn]);
   const headings = rows.flatMap(({ heading }) => heading ?? []);
-  const inCapitals = headings.filter(isCapitals).length * 2 >= headings.length;
+  const inCapitals = isCapitals(opening?.heading ?? '') && headings.filter(isCapitals).length * 2 >= headings.length;
 
   return ({ cells, heading }) => {
     if (heading === undefined) return false;
