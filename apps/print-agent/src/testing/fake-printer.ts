@@ -20,6 +20,8 @@ export interface FakePrinter {
   readonly address: string;
   condition: Condition;
   statusRequests: number;
+  /** Called when the last byte of a job has arrived. */
+  onJob: () => void;
   /** Every job received, strictly decoded. Throws if any of them holds what a printer should not be sent. */
   printouts(): Printout[];
   /** Resets its connections, as a printer does that comes back from a power cut. */
@@ -46,7 +48,10 @@ export async function startFakePrinter(model: Partial<PrinterModel> = {}): Promi
       hasStarted ||= received.length >= 3;
     });
     socket.on('end', () => {
-      if (received.length > 0) jobs.push(received);
+      if (received.length > 0) {
+        jobs.push(received);
+        printer.onJob();
+      }
       if (!hasStarted || printer.condition !== 'jammed') socket.end();
       else release(socket);
     });
@@ -75,6 +80,7 @@ export async function startFakePrinter(model: Partial<PrinterModel> = {}): Promi
     address: `tcp://127.0.0.1:${bound.port}`,
     condition: 'ready',
     statusRequests: 0,
+    onJob: () => {},
     printouts: () => jobs.map((job) => decodeJob(job, { columns: 48, turkishCodePage: 13, ...model })),
     async switchOff() {
       if (!server.listening) return;

@@ -5,7 +5,7 @@ import { useCan } from '../session/useCan';
 import { useSession } from '../session/useSession';
 import { commonText } from '../text/common';
 import { printingText as text } from '../text/printing';
-import { Button, makeStyles, Stack, Text } from '../ui';
+import { Button, makeStyles, Stack, space, Text } from '../ui';
 import type { TroubledJob } from './useTroubledJobs';
 
 export function TroubledJobSlip({ job }: { job: TroubledJob }): ReactElement {
@@ -41,7 +41,7 @@ export function TroubledJobSlip({ job }: { job: TroubledJob }): ReactElement {
         </Text>
       )}
       {serves && job.status !== 'printing' && (
-        <Stack row wrap gap="sm">
+        <Stack row wrap gap="sm" style={styles.actions}>
           {failed && action(commonText.retry, 'primary', () => retry.run({ jobId: job.id }))}
           {action(text.dismiss, 'secondary', () => dismiss.run({ jobIds: [job.id] }))}
           {job.standIns.map(({ id, name }) =>
@@ -55,4 +55,5 @@ export function TroubledJobSlip({ job }: { job: TroubledJob }): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   slip: { backgroundColor: colors.paper, borderBottomWidth: 1, borderColor: colors.rule },
+  actions: { marginTop: space.sm },
 }));

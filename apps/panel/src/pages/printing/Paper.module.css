@@ -3,7 +3,7 @@
   container-type: inline-size;
   width: 100%;
   max-width: calc(var(--columns) * 8px + 32px);
-  margin-inline: auto;
+  margin: 0 auto;
   padding: 20px 16px 28px;
   background: #fff;
   color: #1b1a24;

@@ -15,7 +15,6 @@ export function Paper({ columns, lines }: { columns: number; lines: PaperLine[] 
     >
       <div className={classes.lines}>
         {lines.map(({ text, size, bold, inverted }, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: a slip's lines never change places
           <div key={index} className={classes.line} data-size={size} data-bold={bold} data-inverted={inverted}>
             <span>{text}</span>
           </div>
