@@ -12,7 +12,7 @@ export interface Attempt {
 }
 
 /** `writing` is another agent on this folder, at work now. `interrupted` began writing and never finished. */
-export type Note = 'none' | 'writing' | 'interrupted' | 'printed';
+type Note = 'none' | 'writing' | 'interrupted' | 'printed';
 
 /** What this computer has sent to its printers, kept on disk so that no crash makes it send a job twice. */
 export interface Journal {

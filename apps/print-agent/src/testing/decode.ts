@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 
-export interface DecodedLine {
+interface DecodedLine {
   text: string;
   width: number;
   height: number;

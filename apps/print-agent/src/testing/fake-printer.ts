@@ -3,7 +3,7 @@ import { createServer, type Socket } from 'node:net';
 import { decodeJob, type PrinterModel, type Printout } from './decode';
 
 /** `silent` prints but never answers status. `jammed` answers, takes a job's bytes and then never closes. */
-export type Condition = 'ready' | 'paperLow' | 'paperOut' | 'coverOpen' | 'error' | 'silent' | 'jammed';
+type Condition = 'ready' | 'paperLow' | 'paperOut' | 'coverOpen' | 'error' | 'silent' | 'jammed';
 
 // The answers to DLE EOT 1, 2 and 4.
 const ANSWERS: Record<Condition, Record<number, number>> = {

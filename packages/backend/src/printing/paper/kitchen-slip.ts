@@ -1,7 +1,7 @@
 import { formatTime, groupBy, toUpper } from '@garson/domain';
 import type { Block, PaperDocument } from './document';
 
-export interface SlipLine {
+interface SlipLine {
   name: string;
   qty: number;
   options: { name: string }[];
