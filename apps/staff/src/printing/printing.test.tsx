@@ -1,9 +1,9 @@
-import { localApi, openRestaurant } from '@garson/backend/testing';
+import { localApi, openRestaurant, type Restaurant } from '@garson/backend/testing';
 import { newUuid } from '@garson/client';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { serverData } from '../data/serverData';
 import { StartedDevice } from '../device/DeviceProvider';
-import { startDevice } from '../device/startDevice';
+import { type Device, startDevice } from '../device/startDevice';
 import { SessionGate } from '../session/SessionGate';
 import { UiProvider } from '../ui';
 import { PrintBillButton } from './PrintButton';
@@ -12,8 +12,8 @@ import { UnprintedTickets } from './UnprintedTickets';
 import { UnprintedWatcher } from './UnprintedWatcher';
 
 const PATIENTLY = { timeout: 15_000 };
-let r;
-let device;
+let r: Restaurant;
+let device: Device;
 
 beforeEach(async () => {
   r = await openRestaurant();
