@@ -12,6 +12,7 @@ import { sessionText } from '../text/session';
 import { type Session, sessionSlice } from './sessionSlice';
 
 const SESSION_KEY = 'session';
+const DEVICE_KEY = 'deviceId';
 const BRANCH_KEY = 'lastBranchId';
 
 interface Parts {
@@ -50,9 +51,10 @@ export class SessionControl {
   }
 
   async signIn(credentials: Input<'session.signIn'>): Promise<void> {
-    const { services, link } = this.parts;
+    const { services, link, values } = this.parts;
+    const device = { deviceName: host.deviceName, deviceId: values.get<string>(DEVICE_KEY) };
     const auth = services.createAuthClient(link.serverUrl);
-    await this.begin(await auth.signIn({ ...credentials, deviceName: host.deviceName }), []);
+    await this.begin(await auth.signIn({ ...credentials, ...device }), []);
   }
 
   async switchUser(proof: Omit<Input<'session.switchUser'>, 'branchId'>): Promise<void> {
@@ -74,9 +76,10 @@ export class SessionControl {
   }
 
   async switchServer(serverUrl: string): Promise<void> {
+    const { values } = this.parts;
     await this.signOut();
     if (host.leaveFor) host.leaveFor(serverUrl);
-    else await this.parts.values.set(SERVER_KEY, serverUrl);
+    else await Promise.all([values.set(SERVER_KEY, serverUrl), values.set(DEVICE_KEY, undefined)]);
   }
 
   switchBranch(branchId: string): void {
@@ -98,7 +101,7 @@ export class SessionControl {
     if (count > 0) throw new Error(sessionText.queueNotEmpty(count));
   }
 
-  private async begin({ token, ...profile }: SignedIn, crew: string[]): Promise<void> {
+  private async begin({ token, deviceId, ...profile }: SignedIn, crew: string[]): Promise<void> {
     const { services, values, outbox } = this.parts;
     const queuedFor = outbox.list().find(({ author }) => author.id === profile.user.id)?.branchId;
     const branchId = branchFor(profile, this.current?.branchId ?? queuedFor ?? values.get(BRANCH_KEY));
@@ -106,7 +109,7 @@ export class SessionControl {
     const id = services.newId();
     const session = { id, profile, branchId, crew: [...new Set([...crew, profile.user.id])], locked: false };
     await services.vault.write(`${id} ${token}`).catch(() => Promise.reject(new Error(sessionText.tokenNotSaved)));
-    await values.set(SESSION_KEY, session);
+    await Promise.all([values.set(SESSION_KEY, session), values.set(DEVICE_KEY, deviceId)]);
     this.open(session, token);
   }
 
