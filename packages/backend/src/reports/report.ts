@@ -1,6 +1,6 @@
-import type { Report, ReportTotals } from '@garson/contract';
+import type { Report } from '@garson/contract';
 import { compareText, groupBy, netOf, sum } from '@garson/domain';
-import type { BranchReading, Reading } from '../core/context';
+import type { Reading } from '../core/context';
 import { listOpenBills } from './open-bills';
 import { loadRefunds } from './refunds';
 import { addSales, type Sales } from './sales';
@@ -74,11 +74,4 @@ export async function buildReport(context: Reading, scope: Scope, days: BranchDa
     openTotal: sum(openBills.map(({ total }) => total)),
     openPaid: sum(openBills.map(({ paid }) => paid)),
   };
-}
-
-/** A day's headline figures, for the end-of-day slip. */
-export async function dayTotals(context: BranchReading, date: string): Promise<ReportTotals> {
-  const scope = { branches: [context.branch], from: date, to: date };
-  const days = await loadBranchDays(context, scope);
-  return { ...totalsOf(addSales(days.map(({ sales }) => sales))), ...(await countOrders(context.db, scope)) };
 }
