@@ -4,6 +4,9 @@ import { useOnline } from '../data/useOnline';
 import { deviceText } from '../text/device';
 import { Banner } from '../ui';
 
+/** A download can fail on a weak signal, and a kitchen display may never reconnect or reload. */
+const LOOK_AGAIN_MS = 5 * 60_000;
+
 /** Installs the offline copy of the app, and brings in a new release without interrupting anyone. */
 export function UpdatePrompt(): ReactElement | null {
   const [ready, setReady] = useState(false);
@@ -13,11 +16,15 @@ export function UpdatePrompt(): ReactElement | null {
 
   // A server is upgraded by restarting it, so every reconnect is the moment to look.
   useEffect(() => {
-    if (!online) return;
-    workers
-      ?.register('/sw.js')
-      .then((registration) => registration.update())
-      .catch(() => undefined);
+    if (!online || !workers) return undefined;
+    const look = (): Promise<unknown> =>
+      workers
+        .register('/sw.js')
+        .then((registration) => registration.update())
+        .catch(() => undefined);
+    void look();
+    const timer = setInterval(look, LOOK_AGAIN_MS);
+    return () => clearInterval(timer);
   }, [workers, online]);
 
   useEffect(() => {

@@ -58,7 +58,12 @@ export async function renderApp(username?: Username, { before, children }: Optio
         ...storage,
         write: (writes) => (alive && !app.diskFull ? storage.write(writes) : Promise.reject(new Error('disk full'))),
       },
-      vault: { read: async () => secret, write: async (next) => void (secret = next) },
+      vault: {
+        read: async () => secret,
+        async write(next) {
+          secret = next;
+        },
+      },
       clock: platform,
       alerter: { prepare: async () => undefined, raise: async (alert) => app.alerts.push(alert) > 0 },
       newId: () => newUuid(),
