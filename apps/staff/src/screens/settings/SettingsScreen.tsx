@@ -5,6 +5,7 @@ import Server from 'lucide-react-native/icons/server';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
+import { useOfflineReason } from '../../data/useOfflineReason';
 import { useOnline } from '../../data/useOnline';
 import { useDevice } from '../../device/deviceContext';
 import { useBack } from '../../navigation/useBack';
@@ -13,7 +14,6 @@ import { useOutbox } from '../../outbox/useOutbox';
 import { useQueueBlock } from '../../outbox/useQueueBlock';
 import { PrinterStatus } from '../../printing/PrinterStatus';
 import { useSession } from '../../session/useSession';
-import { commonText } from '../../text/common';
 import { queueText } from '../../text/queue';
 import { sessionText } from '../../text/session';
 import { settingsText as text } from '../../text/settings';
@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactElement {
   const online = useOnline();
   const queued = useOutbox().orders.length;
   const blocked = useQueueBlock();
-  const needsServer = online ? undefined : commonText.needsServer;
+  const needsServer = useOfflineReason();
 
   return (
     <Screen scroll title={text.title} subtitle={`${business.name} · ${branch.name}`} onBack={useBack()}>
