@@ -16,4 +16,5 @@ export * from './report';
 export * from './roles';
 export * from './service';
 export * from './shift';
+export * from './till';
 export * from './turkish';

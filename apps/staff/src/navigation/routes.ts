@@ -15,7 +15,10 @@ export type StackParams = {
   OrderEntry: Place;
   Bill: { billId: string };
   Payment: { billId: string };
+  ClosedBills: undefined;
   Kitchen: undefined;
+  StationPicker: undefined;
+  SoldOut: undefined;
   Reports: undefined;
   Queue: undefined;
   Settings: undefined;

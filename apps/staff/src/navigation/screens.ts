@@ -1,12 +1,14 @@
 import type { Permission } from '@garson/domain';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
 import { UnprintedWatcher } from '../printing/UnprintedWatcher';
 import { FloorScreen } from '../screens/floor/FloorScreen';
 import { ReadyAlerts } from '../screens/floor/ReadyAlerts';
 import { OrderEntryScreen } from '../screens/order-entry/OrderEntryScreen';
 import { BestSellersKeeper } from '../screens/order-entry/useMenu';
+import { PaymentSettler } from '../screens/payment/PaymentSettler';
 import { QueueScreen } from '../screens/queue/QueueScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TableScreen } from '../screens/table/TableScreen';
@@ -31,6 +33,12 @@ export interface Tab extends Entry {
 export const tabs: readonly Tab[] = [
   { name: 'Floor', permission: 'serve', icon: LayoutGrid, component: FloorScreen },
   // In the order of the bar.
+  {
+    name: 'Till',
+    permission: 'till',
+    icon: Wallet,
+    component: lazyScreen(() => import('../screens/till/TillScreen').then((m) => m.TillScreen)),
+  },
   { name: 'Settings', permission: 'staff', icon: Settings, component: SettingsScreen },
 ];
 
@@ -44,12 +52,45 @@ export const stackScreens: readonly (Entry & { name: Exclude<keyof StackParams, 
     permission: 'manage',
     component: lazyScreen(() => import('../screens/reports/ReportsScreen').then((m) => m.ReportsScreen)),
   },
+  {
+    name: 'Bill',
+    permission: 'till',
+    component: lazyScreen(() => import('../screens/bill/BillScreen').then((m) => m.BillScreen)),
+  },
+  {
+    name: 'Payment',
+    permission: 'till',
+    component: lazyScreen(() => import('../screens/bill/BillScreen').then((m) => m.PaymentScreen)),
+  },
+  {
+    name: 'ClosedBills',
+    permission: 'till',
+    component: lazyScreen(() => import('../screens/closed-bills/ClosedBillsScreen').then((m) => m.ClosedBillsScreen)),
+  },
+  {
+    name: 'Kitchen',
+    permission: 'cook',
+    component: lazyScreen(() => import('../screens/kitchen/KitchenScreen').then((m) => m.KitchenScreen)),
+  },
+  {
+    name: 'StationPicker',
+    permission: 'cook',
+    component: lazyScreen(() =>
+      import('../screens/station-picker/StationPickerScreen').then((m) => m.StationPickerScreen),
+    ),
+  },
+  {
+    name: 'SoldOut',
+    permission: 'cook',
+    component: lazyScreen(() => import('../screens/sold-out/SoldOutScreen').then((m) => m.SoldOutScreen)),
+  },
   { name: 'Queue', permission: 'staff', component: QueueScreen },
 ];
 
 export const watchers: readonly Entry[] = [
-  // They draw nothing, and stay mounted under every screen to raise alerts.
+  // They stay mounted under every screen to raise alerts.
   { permission: 'serve', component: UnprintedWatcher },
   { permission: 'serve', component: ReadyAlerts },
+  { permission: 'till', component: PaymentSettler },
   { permission: 'serve', component: BestSellersKeeper },
 ];

@@ -48,6 +48,14 @@ const dark: Colors = {
 
 export const palettes = { light, dark };
 
+/** A kitchen card's header by its age. The display is always dark, so these have one scheme. */
+export const ticketHeaders = {
+  green: { backgroundColor: '#1E7A45', color: '#FFFFFF' },
+  amber: { backgroundColor: '#F2B233', color: light.ink },
+  red: { backgroundColor: '#C22A22', color: '#FFFFFF' },
+  held: { backgroundColor: dark.freeWash, color: dark.pencil },
+};
+
 export type Scheme = keyof typeof palettes;
 
 /** A colour that has a wash to go with it, as `${tone}Wash`. */

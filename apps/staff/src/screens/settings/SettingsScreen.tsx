@@ -18,6 +18,7 @@ import { queueText } from '../../text/queue';
 import { sessionText } from '../../text/session';
 import { settingsText as text } from '../../text/settings';
 import { Badge, Button, Row, Screen, Section, Stack } from '../../ui';
+import { KitchenLinks } from '../kitchen/KitchenLinks';
 import { BranchChoice } from './BranchChoice';
 
 export function SettingsScreen(): ReactElement {
@@ -42,6 +43,7 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <BranchChoice />
+      <KitchenLinks />
       <PrinterStatus />
       <Section title={text.device}>
         <Row

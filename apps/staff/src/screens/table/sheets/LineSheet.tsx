@@ -1,10 +1,12 @@
 import type { Visit, VisitLine } from '@garson/contract';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Ban from 'lucide-react-native/icons/ban';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { detailOf } from '../../../cart/cart';
 import { useOfflineReason } from '../../../data/useOfflineReason';
+import { billText } from '../../../text/bill';
 import { tableText } from '../../../text/table';
 import { Row, Sheet } from '../../../ui';
 import { awaitsServing, openLines } from '../lineState';
@@ -47,6 +49,15 @@ export function LineSheet({ visit, line, onRepeat, onSheet }: Props): ReactEleme
           title={text.move}
           disabledReason={offline}
           onPress={() => onSheet({ name: 'moveLines', lineId: line.id })}
+        />
+      )}
+      {open && (
+        <Row
+          icon={Ban}
+          tone="danger"
+          title={billText.void.title}
+          disabledReason={offline}
+          onPress={() => onSheet({ name: 'void', lineId: line.id })}
         />
       )}
     </Sheet>

@@ -1,6 +1,7 @@
 import type { Visit } from '@garson/contract';
 import type { ReactElement } from 'react';
 import type { Spot } from '../../../cart/place';
+import { VoidSheet } from '../../../till/VoidSheet';
 import { unvoidedLines } from '../lineState';
 import type { Repeat } from '../useRepeat';
 import { GuestCountSheet } from './GuestCountSheet';
@@ -37,6 +38,10 @@ export function TableSheets({ sheet, spot, visit, onRepeat, onSheet }: Props): R
       return <MoveLinesSheet visit={visit} firstLineId={sheet.lineId} onClose={onClose} />;
     case 'whichBill':
       return <WhichBillSheet visit={visit} screen={sheet.screen} onClose={onClose} />;
+    case 'void': {
+      const line = unvoidedLines(visit).find(({ id }) => id === sheet.lineId);
+      return line ? <VoidSheet billId={line.billId} offered={[line]} onDone={onClose} onClose={onClose} /> : null;
+    }
     case 'line': {
       const line = unvoidedLines(visit).find(({ id }) => id === sheet.lineId);
       return line ? <LineSheet visit={visit} line={line} onRepeat={onRepeat} onSheet={onSheet} /> : null;

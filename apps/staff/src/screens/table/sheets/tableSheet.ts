@@ -3,6 +3,6 @@ export type TableSheet =
   | { name: 'more' }
   | { name: 'guestCount' }
   | { name: 'handOver' | 'move' | 'join' }
-  | { name: 'line'; lineId: string }
+  | { name: 'line' | 'void'; lineId: string }
   | { name: 'moveLines'; lineId?: string }
   | { name: 'whichBill'; screen: 'Bill' | 'Payment' };

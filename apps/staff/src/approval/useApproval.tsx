@@ -1,0 +1,61 @@
+import { isFinalRefusal } from '@garson/client';
+import { Refusal } from '@garson/domain';
+import { type ReactElement, useState } from 'react';
+import { type Approval, ApprovalSheet } from './ApprovalSheet';
+
+type Send = (approval?: Approval) => Promise<unknown>;
+
+export interface ApprovalFlow {
+  /** Calls `send`, and calls it again with a manager's PIN if the server asks for one. Never rejects. */
+  attempt(send: Send): Promise<void>;
+  pending: boolean;
+  /** A failure that no PIN would mend. */
+  error: Error | undefined;
+  /** Draw it inside the sheet that asks: iOS shows one modal over another only if they are nested. */
+  prompt: ReactElement | null;
+}
+
+/** The server decides what needs a manager. The PIN goes with that one command and is never kept. */
+export function useApproval(): ApprovalFlow {
+  const [request, setRequest] = useState<{ send: Send; cause: string }>();
+  const [pending, setPending] = useState(false);
+  const [error, setError] = useState<Error>();
+
+  async function attempt(send: Send, approval?: Approval): Promise<void> {
+    setPending(true);
+    setError(undefined);
+    try {
+      await send(approval);
+      setRequest(undefined);
+    } catch (failure) {
+      if (!approval && failure instanceof Refusal && failure.code === 'approvalRequired') {
+        setRequest({ send, cause: failure.message });
+      } else if (failure instanceof Error) {
+        setError(failure);
+        if (isFinalRefusal(failure)) setRequest(undefined);
+      }
+    } finally {
+      setPending(false);
+    }
+  }
+
+  const dismiss = (): void => {
+    setRequest(undefined);
+    setError(undefined);
+  };
+
+  return {
+    attempt,
+    pending,
+    error: request ? undefined : error,
+    prompt: request ? (
+      <ApprovalSheet
+        cause={request.cause}
+        pending={pending}
+        error={error?.message}
+        onApprove={(approval) => void attempt(request.send, approval)}
+        onClose={dismiss}
+      />
+    ) : null,
+  };
+}
