@@ -83,7 +83,7 @@ test('a held course ignores taps on its lines, and is fired by its own button', 
     garson.call('orders.create', {
       tableId: table('T1').id,
       lines: lines({ item: 'Adana', course: 2 }),
-      holdCourses: [2],
+      heldCourses: [2],
     }),
   );
   expect(screen.getByRole('button', { name: '1× Adana, Yeni' })).toBeDisabled();
