@@ -11,7 +11,7 @@ export interface ApprovalFlow {
   pending: boolean;
   /** A failure that no PIN would mend. */
   error: Error | undefined;
-  /** Draw it inside the sheet that asks: iOS shows one modal over another only if they are nested. */
+  /** Draw it in place of the sheet that asks. */
   prompt: ReactElement | null;
 }
 

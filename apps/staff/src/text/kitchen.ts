@@ -43,7 +43,7 @@ export const kitchenText = {
   },
   soldOut: {
     title: 'Tükenenler',
-    hint: 'Dokunduğunuz ürün bütün menülerde hemen değişir',
+    hint: 'Bütün menülere hemen yansır',
     search: 'Ürün ara',
     all: 'Tümü',
     only: (count: number): string => `Tükenenler (${count})`,

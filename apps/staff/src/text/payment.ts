@@ -9,7 +9,7 @@ export const paymentText = {
   voucher: 'Çek numarası (isteğe bağlı)',
   partsToPay: 'Şimdi ödenecek pay',
   partsProgress: (paid: number, count: number): string => `${paid}/${count} pay ödendi`,
-  totals: (total: string, paid: string): string => `Toplam ${total} · Ödenen ${paid}`,
+  totals: (total: string, paid: string): string => `Ödenen ${paid} / ${total}`,
   change: 'Para üstü',
   leftAfter: 'Bu ödemeden sonra kalan',
   confirm: 'Ödemeyi onayla',

@@ -3,7 +3,8 @@ import { useOfflineReason } from '../data/useOfflineReason';
 import { Banner, Button, Sheet } from '../ui';
 
 interface Props extends Omit<ComponentProps<typeof Sheet>, 'footer'> {
-  command: { pending: boolean; error: Error | undefined; prompt?: ReactNode };
+  /** A `prompt` is a sheet that takes this one's place until it is answered. */
+  command: { pending: boolean; error: Error | undefined; prompt?: ReactElement | null };
   confirm: Pick<ComponentProps<typeof Button>, 'label' | 'detail' | 'disabled' | 'onPress'>;
   /** Stays in view above the button. */
   summary?: ReactNode;
@@ -12,6 +13,7 @@ interface Props extends Omit<ComponentProps<typeof Sheet>, 'footer'> {
 /** A form that ends in one command. A refusal shows above its button, and what was typed stays. */
 export function CommandSheet({ command, confirm, summary, children, ...sheet }: Props): ReactElement {
   const offline = useOfflineReason();
+  if (command.prompt) return command.prompt;
   return (
     <Sheet
       {...sheet}
@@ -20,7 +22,6 @@ export function CommandSheet({ command, confirm, summary, children, ...sheet }: 
           {command.error && <Banner title={command.error.message} />}
           {summary}
           <Button large {...confirm} busy={command.pending} disabledReason={offline} />
-          {command.prompt}
         </>
       }
     >

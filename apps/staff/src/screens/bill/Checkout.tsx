@@ -23,7 +23,7 @@ import { usePartyBills } from './usePartyBills';
 /** Which of the two a phone shows. A tablet shows both. */
 export type Side = 'bill' | 'payment';
 
-const KEYPAD_WIDTH = 460;
+const KEYPAD_WIDTH = 500;
 
 function describeTaken({ paymentId, bill }: Result<'bills.pay'>): string {
   const payment = bill.payments.find(({ id }) => id === paymentId);
@@ -48,11 +48,12 @@ export function Checkout({ bill, side }: { bill: Bill; side: Side }): ReactEleme
   const carryOn = (after: Bill, news?: string): void => {
     setSheet(null);
     setSeen(after);
-    const closed = after.status === 'closed' && bill.status === 'open';
-    const message = [news, closed && billText.closedAt(after.tableLabel)].filter(Boolean).join(' · ');
-    if (message) toast({ message });
-    if (closed) party.leave();
-    else if (after.id !== bill.id) party.show(after.id);
+    if (after.status === 'closed' && bill.status === 'open') {
+      toast({ message: [news, billText.closedAt(after.tableLabel)].filter(Boolean).join(' · ') });
+      party.leave();
+    } else if (after.id !== bill.id) {
+      party.show(after.id);
+    }
   };
 
   const paid = (result: Result<'bills.pay'>): void => {

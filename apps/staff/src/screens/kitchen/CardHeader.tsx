@@ -9,6 +9,7 @@ import { ticketHeaders } from '../../ui/tokens';
 
 const text = kitchenText.card;
 const CLOCK_MS = 2_000;
+const LONG_LABEL = 9;
 
 /** It keeps its own time, so that a passing minute redraws no lines. */
 export function CardHeader({ ticket, stationName }: { ticket: Ticket; stationName?: string }): ReactElement {
@@ -19,7 +20,13 @@ export function CardHeader({ ticket, stationName }: { ticket: Ticket; stationNam
   return (
     <View testID="card-header" style={[styles.header, { backgroundColor }]}>
       <View style={styles.row}>
-        <Text role="heading" aria-level={2} variant="figure" numberOfLines={2} style={[styles.grow, { color }]}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={tableLabel.length > LONG_LABEL ? 'heading' : 'figure'}
+          numberOfLines={3}
+          style={[styles.grow, { color }]}
+        >
           {tableLabel}
         </Text>
         <Text variant={firedAt === null ? 'heading' : 'figure'} style={[styles.minutes, { color }]}>
@@ -37,5 +44,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1 },
-  minutes: { fontVariant: ['tabular-nums'] },
+  minutes: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -19,7 +19,7 @@ export function DueHeader({ bill, partCount, onPartCount }: Props): ReactElement
     <Stack gap="xs">
       <Figure rank="due" label={billText.remaining} value={bill.remaining} />
       {bill.paid > 0 && (
-        <Text variant="caption" tone="pencil">
+        <Text bold tone="ready" aria-live="polite">
           {text.totals(formatAmount(bill.total), formatAmount(bill.paid))}
         </Text>
       )}

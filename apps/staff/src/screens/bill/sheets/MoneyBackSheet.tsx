@@ -25,7 +25,7 @@ export function MoneyBackSheet({ bill, kind, payment, onDone, onClose }: Props):
   const refund = useCommand('payments.refund');
   const approval = useApproval();
   const cash = payment.method === 'cash';
-  const { shiftId, choice } = useDrawerChoice(cash);
+  const { shiftId, choice, prompt } = useDrawerChoice(cash);
   const returnable = returnableOf(payment, bill.payments);
   const { control, handleSubmit } = useForm({ defaultValues: { amount: formatNumber(returnable), reason: '' } });
   const amount = typedAmount(useWatch({ control, name: 'amount' }));
@@ -44,7 +44,7 @@ export function MoneyBackSheet({ bill, kind, payment, onDone, onClose }: Props):
       padded
       title={text.titles[kind]}
       subtitle={`${PAYMENT_METHOD_NAMES[payment.method]} ${formatAmount(payment.amount)}`}
-      command={approval}
+      command={{ ...approval, prompt: prompt ?? approval.prompt }}
       confirm={{
         label: text.titles[kind],
         detail: amount === undefined ? undefined : formatAmount(amount),

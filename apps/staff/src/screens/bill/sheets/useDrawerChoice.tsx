@@ -10,7 +10,7 @@ import { OpenShiftSheet } from '../../shift/OpenShiftSheet';
 const text = billText.moneyBack;
 
 /** The open shift that cash goes back out of: one's own unless another is chosen. */
-export function useDrawerChoice(needed: boolean): { shiftId?: string; choice?: ReactElement } {
+export function useDrawerChoice(needed: boolean): { shiftId?: string; choice?: ReactElement; prompt?: ReactElement } {
   const branchId = useSession().branch.id;
   const shifts = useLive('shifts.list', needed ? { branchId } : null);
   const [chosenId, setChosenId] = useState<string>();
@@ -24,6 +24,7 @@ export function useDrawerChoice(needed: boolean): { shiftId?: string; choice?: R
   const close = (): void => setOpening(false);
   return {
     shiftId,
+    prompt: opening ? <OpenShiftSheet onOpened={close} onClose={close} /> : undefined,
     choice: (
       <Stack gap="xs">
         {drawers.length === 0 ? (
@@ -44,7 +45,6 @@ export function useDrawerChoice(needed: boolean): { shiftId?: string; choice?: R
             </Stack>
           </>
         )}
-        {opening && <OpenShiftSheet onOpened={close} onClose={close} />}
       </Stack>
     ),
   };
