@@ -20,7 +20,7 @@ export const billText = {
   close: 'Adisyonu kapat',
   nothingDue: 'Ödenecek tutar kalmadı',
   closed: 'Adisyon kapandı',
-  closedAt: (label: string): string => `${label} adisyonu kapandı`,
+  closedAt: (label: string, number: number): string => `${label} · Adisyon ${number} kapandı`,
   merged: 'Bu adisyon başka bir adisyonla birleştirildi',
   openMerged: 'Birleşen adisyonu aç',
   toFloor: 'Masalara dön',

@@ -49,7 +49,7 @@ export function Checkout({ bill, side }: { bill: Bill; side: Side }): ReactEleme
     setSheet(null);
     setSeen(after);
     if (after.status === 'closed' && bill.status === 'open') {
-      toast({ message: [news, billText.closedAt(after.tableLabel)].filter(Boolean).join(' · ') });
+      toast({ message: [news, billText.closedAt(after.tableLabel, after.number)].filter(Boolean).join(' · ') });
       party.leave();
     } else if (after.id !== bill.id) {
       party.show(after.id);
@@ -118,7 +118,7 @@ export function Checkout({ bill, side }: { bill: Bill; side: Side }): ReactEleme
           title={describeTaken(withChange)}
           subtitle={
             withChange.bill.status === 'closed'
-              ? billText.closedAt(bill.tableLabel)
+              ? billText.closedAt(bill.tableLabel, bill.number)
               : `${billText.remaining} ${formatAmount(withChange.bill.remaining)}`
           }
           change={withChange.change}

@@ -52,7 +52,7 @@ test('check 9: a card and then cash close the bill, with change', async () => {
   await press('₺100');
   await confirm();
 
-  await screen.findByText('T1 adisyonu kapandı');
+  await screen.findByText('T1 · Adisyon 1 kapandı');
   expect(screen.getByLabelText('Para üstü ₺30,00')).toBeOnTheScreen();
   await pressWhenReady('Tamam');
   await screen.findByRole('button', { name: /^T1, Boş/ });

@@ -1,4 +1,5 @@
 import type { CommandName, Result } from '@garson/contract';
+import { useCallback } from 'react';
 import { type CommandInput, useCommand } from '../../data/useCommand';
 import { useToast } from '../../ui';
 
@@ -11,12 +12,13 @@ interface TableCommand<Name extends CommandName> {
 export function useTableCommand<Name extends CommandName>(name: Name): TableCommand<Name> {
   const { runOrThrow, pending } = useCommand(name);
   const toast = useToast();
-  return {
-    pending,
-    run: (input) =>
+  const run = useCallback(
+    (input: CommandInput<Name>) =>
       runOrThrow(input).catch((error: Error) => {
         toast({ message: error.message, tone: 'danger' });
         return undefined;
       }),
-  };
+    [runOrThrow, toast],
+  );
+  return { run, pending };
 }
