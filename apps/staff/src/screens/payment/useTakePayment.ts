@@ -7,7 +7,7 @@ import { useNewId } from '../../data/useNewId';
 import { useSession } from '../../session/useSession';
 import { type UnsettledPayment, useUnsettled } from './unsettled';
 
-export type Tender = Pick<Input<'bills.pay'>, 'method' | 'amount' | 'upTo' | 'reference'>;
+type Tender = Pick<Input<'bills.pay'>, 'method' | 'amount' | 'upTo' | 'reference'>;
 
 interface TakePayment {
   take(tender: Tender): Promise<void>;
