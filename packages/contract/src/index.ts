@@ -10,4 +10,5 @@ export type * from './operations/orders';
 export type * from './operations/printing';
 export type * from './operations/reports';
 export type * from './operations/session';
+export type * from './operations/shifts';
 export * from './socket';

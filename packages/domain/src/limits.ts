@@ -9,6 +9,7 @@ export const LIMITS = {
   optionsPerLine: 50,
   courses: 4,
   guests: 500,
+  splitParts: 20,
   noteLength: 140,
   nameLength: 80,
   descriptionLength: 500,
@@ -21,4 +22,8 @@ export const LIMITS = {
   bodyBytes: 256 * 1024,
   socketMessageBytes: 8 * 1024,
   subscriptionsPerSocket: 64,
+  /** Levels of arrays and objects in a request. */
+  nesting: 12,
+  /** For each token, table or, before signing in, address. */
+  requestsPerTenSeconds: 500,
 } as const;

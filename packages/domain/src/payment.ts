@@ -1,5 +1,5 @@
 import { formatAmount } from './amount-text';
-import { type Kurus, least, minus } from './money';
+import { type Kurus, least, minus, sum } from './money';
 import { Refusal } from './refusal';
 
 export const PAYMENT_METHODS = ['cash', 'card', 'mealCard', 'voucher'] as const;
@@ -31,4 +31,15 @@ export function applyPayment(
   }
   const amount = least(tendered, remaining);
   return { amount, change: minus(tendered, amount) };
+}
+
+/** How much of a payment has not gone back yet. */
+export function returnableOf(
+  payment: { id: string; amount: Kurus },
+  payments: readonly { returnsId: string | null; amount: Kurus }[],
+): Kurus {
+  return sum([
+    payment.amount,
+    ...payments.filter(({ returnsId }) => returnsId === payment.id).map(({ amount }) => amount),
+  ]);
 }

@@ -15,9 +15,9 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export const REQUEST_TYPES = ['waiter', 'water', 'bill'] as const;
 export type RequestType = (typeof REQUEST_TYPES)[number];
 
-/** What the kitchen, the till and paper call a party: its table, or a takeaway's name. */
-export function placeLabel(tableLabel: string | null, takeawayName: string | null): string {
-  return tableLabel ?? `Gel-al: ${takeawayName ?? ''}`;
+/** What the floor, the kitchen and paper call a party that has no table. */
+export function takeawayLabel(name: string): string {
+  return `Gel-al: ${name}`;
 }
 
 /** Under a branch's "hold later courses" setting, every course but the order's first waits for Marş. */

@@ -2,13 +2,15 @@ import {
   BILL_STATUSES,
   DISCOUNT_TYPES,
   KITCHEN_STATUSES,
+  LIMITS,
   PAYMENT_KINDS,
   PAYMENT_METHODS,
   VOID_KINDS,
+  ZERO,
 } from '@garson/domain';
 import { z } from 'zod';
 import { command, query } from '../define';
-import { amount, businessDate, id, money, name, positiveAmount, time } from '../fields';
+import { amount, approval, businessDate, id, lineUnits, money, name, note, positiveAmount, time } from '../fields';
 import { option } from './menu';
 
 const billLine = z.object({
@@ -76,6 +78,25 @@ export const bill = z.object({
   vat: z.array(z.object({ rate: z.int(), amount: money, vat: money })),
 });
 
+export const withBill = z.object({ bill });
+
+const billSummary = bill
+  .pick({
+    id: true,
+    number: true,
+    visitId: true,
+    tableLabel: true,
+    openedAt: true,
+    closedAt: true,
+    total: true,
+    remaining: true,
+    writtenOff: true,
+  })
+  .extend({ methods: z.array(z.enum(PAYMENT_METHODS)) });
+
+const PARTS_RANGE = `Hesap 2 ile ${LIMITS.splitParts} arasında eşit parçaya bölünebilir.`;
+
+export type BillSummary = z.output<typeof billSummary>;
 export type Bill = z.output<typeof bill>;
 export type BillLine = z.output<typeof billLine>;
 export type Payment = z.output<typeof payment>;
@@ -100,10 +121,80 @@ export const bills = {
       amount: positiveAmount,
       /** The balance that the cashier saw. The payment is refused if it has changed. */
       shownRemaining: amount.optional(),
+      /** The most that this payment covers, such as one part of an equal split. Cash beyond it is change. */
+      upTo: positiveAmount.optional(),
       reference: name.optional(),
       /** Who took the payment, if the device has changed hands since. */
       authorId: id.optional(),
     }),
     result: z.object({ paymentId: id, change: money, bill }),
+  }),
+  'bills.open': query({
+    summary: "A branch's open bills, oldest first.",
+    access: 'till',
+    branchFrom: ['branchId'],
+    live: 'service',
+    input: z.object({ branchId: id }),
+    result: z.object({ bills: z.array(billSummary) }),
+  }),
+  'bills.closed': query({
+    summary: 'The bills that closed on a business day, today by default, newest first.',
+    access: 'till',
+    branchFrom: ['branchId'],
+    heavy: true,
+    input: z.object({ branchId: id, date: businessDate.optional() }),
+    result: z.object({ date: businessDate, bills: z.array(billSummary) }),
+  }),
+  'bills.discount': command({
+    summary: "Replace a bill's discount. Above the caller's limit it needs a manager's approval.",
+    access: 'till',
+    branchFrom: ['billId'],
+    input: z
+      .object({
+        billId: id,
+        type: z.enum(DISCOUNT_TYPES),
+        value: amount.default(ZERO),
+        reason: note.optional(),
+        approval,
+      })
+      .refine(({ type, value }) => type !== 'pct' || value <= 100, 'İndirim en çok %100 olabilir.'),
+    result: withBill,
+  }),
+  'bills.split': command({
+    summary: 'Plan equal parts, or move some units to a new bill on the same table.',
+    access: 'till',
+    branchFrom: ['billId'],
+    input: z
+      .object({
+        billId: id,
+        parts: z.int(PARTS_RANGE).min(2, PARTS_RANGE).max(LIMITS.splitParts, PARTS_RANGE).optional(),
+        lines: lineUnits.optional(),
+      })
+      .refine(
+        ({ parts, lines }) => (parts === undefined) !== (lines === undefined),
+        'Ya parça sayısını ya da ayrılacak ürünleri seçin.',
+      ),
+    result: withBill.extend({ newBill: bill.optional() }),
+  }),
+  'bills.cancelSplit': command({
+    summary: 'Drop the plan of equal parts.',
+    access: 'till',
+    branchFrom: ['billId'],
+    input: z.object({ billId: id }),
+    result: withBill,
+  }),
+  'bills.merge': command({
+    summary: "Move a bill's lines and payments to another open bill. The result is that other bill.",
+    access: 'till',
+    branchFrom: ['billId'],
+    input: z.object({ billId: id, intoBillId: id }),
+    result: withBill,
+  }),
+  'bills.close': command({
+    summary: 'Close a bill whose balance reached 0 by some other way than a payment.',
+    access: 'till',
+    branchFrom: ['billId'],
+    input: z.object({ billId: id }),
+    result: withBill,
   }),
 };

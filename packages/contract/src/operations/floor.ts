@@ -31,7 +31,7 @@ const floorTable = z.object({
   visit: floorVisit.nullable(),
 });
 
-/** A takeaway stays on the floor until it is both paid and handed over. */
+/** A party with no table; `name` is ready to show. It stays on the floor until it is both paid and handed over. */
 const takeaway = z.object({ name: z.string(), openBillIds: z.array(id), visit: floorVisit });
 
 const wholeFloor = z.object({

@@ -1,4 +1,5 @@
 import { bills } from './bills';
+import { corrections } from './corrections';
 import { floor } from './floor';
 import { kitchen } from './kitchen';
 import { menu } from './menu';
@@ -18,6 +19,7 @@ export const operations = {
   ...orders,
   ...kitchen,
   ...bills,
+  ...corrections,
   ...shifts,
   ...menuFile,
   ...reports,

@@ -39,7 +39,11 @@ const profile = z.object({
   branches: z.array(branch),
 });
 
-const signedIn = profile.extend({ token: z.string() });
+const signedIn = profile.extend({
+  token: z.string(),
+  /** Keep it across sign-outs and send it with the next sign-in: strangers' wrong guesses cannot lock a known device out. */
+  deviceId: id,
+});
 
 const colleague = z.object({ id, name: z.string(), role, hasPin: z.boolean() });
 
@@ -52,7 +56,13 @@ export const session = {
   'session.signIn': action({
     summary: 'Sign in with a business code, username and password. Also served as POST /auth/login.',
     access: 'public',
-    input: z.object({ businessCode: text(200), username: text(200), password: secret, deviceName: name.optional() }),
+    input: z.object({
+      businessCode: text(200),
+      username: text(200),
+      password: secret,
+      deviceName: name.optional(),
+      deviceId: id.optional(),
+    }),
     result: signedIn,
   }),
   'session.switchUser': action({

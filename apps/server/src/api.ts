@@ -1,0 +1,75 @@
+import rateLimit from '@fastify/rate-limit';
+import type { Backend, Credentials } from '@garson/backend';
+import { type Operation, operations } from '@garson/contract';
+import { LIMITS, Refusal } from '@garson/domain';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import type { HeavyQueries } from './heavy-queries';
+import { assertShallow } from './nesting';
+
+export interface ApiOptions {
+  backend: Backend;
+  heavy: HeavyQueries | undefined;
+  limitStaffRate: boolean;
+}
+
+function credentialsOf(request: FastifyRequest): Credentials {
+  return { token: /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1], address: request.ip };
+}
+
+/** Everyone in a restaurant may share one address, so each token and each table has an allowance of its own. */
+function rateKey({ access }: Operation, request: FastifyRequest): string {
+  const { body } = request;
+  if (
+    access === 'guest' &&
+    typeof body === 'object' &&
+    body !== null &&
+    'tableToken' in body &&
+    typeof body.tableToken === 'string'
+  ) {
+    return `table ${body.tableToken.slice(0, 64)}`;
+  }
+  const { token } = credentialsOf(request);
+  return access !== 'public' && token ? `token ${token}` : `address ${request.ip}`;
+}
+
+/** `POST /api/<operation>` for every operation of the contract. */
+export async function api(app: FastifyInstance, { backend, heavy, limitStaffRate }: ApiOptions): Promise<void> {
+  const table: Record<string, Operation> = operations;
+  const operationOf = new Map(Object.entries(table).map(([name, operation]) => [`/api/${name}`, operation]));
+  operationOf.set('/auth/login', operations['session.signIn']);
+
+  await app.register(rateLimit, { global: false });
+  const overLimit = app.createRateLimit({
+    max: LIMITS.requestsPerTenSeconds,
+    timeWindow: 10_000,
+    keyGenerator: (request) =>
+      rateKey(operationOf.get(request.routeOptions.url ?? '') ?? operations['session.signIn'], request),
+  });
+
+  function route(url: string, name: string, operation: Operation): RouteOptions {
+    const limited = limitStaffRate || ['guest', 'public'].includes(operation.access);
+    return {
+      method: 'POST',
+      url,
+      bodyLimit: operation.bodyLimit ?? LIMITS.bodyBytes,
+      // A large body is read only for someone who is signed in.
+      onRequest: operation.bodyLimit ? [(request) => backend.greet(credentialsOf(request).token ?? '')] : [],
+      async handler(request, reply) {
+        const allowance = limited ? await overLimit(request) : undefined;
+        if (allowance && !allowance.isAllowed && allowance.isExceeded) {
+          reply.header('retry-after', allowance.ttlInSeconds);
+          throw new Refusal('tooManyRequests', 'Çok sık istek gönderildi. Birkaç saniye sonra yeniden deneyin.');
+        }
+        reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' }).type('application/json');
+        assertShallow(request.body);
+        const credentials = credentialsOf(request);
+        return operation.heavy && heavy
+          ? heavy.call(name, request.body, credentials)
+          : backend.call(name, request.body, credentials);
+      },
+    };
+  }
+
+  app.route(route('/auth/login', 'session.signIn', operations['session.signIn']));
+  for (const [name, operation] of Object.entries(table)) app.route(route(`/api/${name}`, name, operation));
+}

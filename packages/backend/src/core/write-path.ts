@@ -1,0 +1,142 @@
+import { createHmac } from 'node:crypto';
+import { isRefusalCode, Refusal } from '@garson/domain';
+import type { Db, Row } from '../db/schema';
+import { checkApproval } from './approval';
+import { anchorOf, assertWorksIn } from './branch-scope';
+import { type Caller, fieldOf, identify } from './callers';
+import type { User, Writing } from './context';
+import type { Core } from './core';
+import { lockBranch, lockBusiness } from './lock';
+import { found } from './not-found';
+import { type AnyRun, admit, type Request } from './request';
+import { hashToken } from './secrets';
+
+type Outcome = Pick<Row<'commands'>, 'refused' | 'outcome'>;
+
+interface Command extends Request {
+  clientId: string;
+  inputHash: string;
+  setup: boolean;
+  approver: User | null;
+  secret(): string;
+}
+
+/** Fields that are never stored, not even hashed: a fast hash of a PIN is as good as the PIN. */
+const SECRET_FIELD = /^(approval|.*password|pin|.*Pin|.*Password)$/;
+
+/** Runs a command at most once for its `clientId`, and answers every copy of it alike. */
+export async function runCommand(core: Core, request: Request): Promise<unknown> {
+  const { name, operation, handler, input, credentials } = request;
+  const clientId = String(fieldOf(input, 'clientId'));
+  const { run, approver } = await prepare(core, request);
+  const command: Command = {
+    ...request,
+    clientId,
+    inputHash: hashToken(name + JSON.stringify(input, (key, value) => (SECRET_FIELD.test(key) ? undefined : value))),
+    setup: operation.setup ?? (!operation.branchFrom && operation.access !== 'guest' && operation.access !== 'agent'),
+    approver,
+    secret: () =>
+      createHmac('sha256', credentials.token ?? '')
+        .update(clientId)
+        .digest('base64url'),
+  };
+
+  let refusal: Refusal | undefined;
+  const { refused, outcome } = await transact(core, command, async (context) => {
+    try {
+      return { refused: false, outcome: JSON.stringify(await run(context, input)) };
+    } catch (error) {
+      if (error instanceof Refusal && error.isFinal) refusal = error;
+      throw error;
+    }
+  }).catch((error: unknown) => {
+    if (error !== refusal) throw error;
+    // The refused work is rolled back, and the refusal remembered, so that a delayed copy cannot succeed later.
+    // If a copy has succeeded between the two transactions, this finds its outcome instead.
+    return transact(core, command, async () => ({ refused: true, outcome: JSON.stringify(refusal) }));
+  });
+
+  const value: unknown = JSON.parse(outcome);
+  if (refused) throw reviveRefusal(value);
+  return typeof handler !== 'function' && handler.reveal ? handler.reveal(value, command.secret()) : value;
+}
+
+/** Passwords and PINs take long to check, so that happens before the lock is taken. */
+async function prepare(core: Core, request: Request): Promise<{ run: AnyRun; approver: User | null }> {
+  const { handler, input, credentials } = request;
+  const approval = fieldOf(input, 'approval');
+  if (typeof handler === 'function' && !approval) return { run: handler, approver: null };
+
+  const { context } = await admit(core, core.database.db, request);
+  const consent = { userId: String(fieldOf(approval, 'userId')), pin: String(fieldOf(approval, 'pin')) };
+  return {
+    approver: approval && 'branch' in context && 'user' in context ? await checkApproval(core, context, consent) : null,
+    run: typeof handler === 'function' ? handler : await handler.prepare({ ...context, core, credentials }, input),
+  };
+}
+
+async function transact(
+  core: Core,
+  command: Command,
+  decide: (context: Writing) => Promise<Outcome>,
+): Promise<Outcome> {
+  const { clientId, inputHash, approver, setup } = command;
+  const { branches, outcome } = await core.database.write(async (db) => {
+    const { branches, caller, context } = await lockAndAuthorise(core, db, command);
+    const businessId = caller.business.id;
+
+    const earlier = await db
+      .selectFrom('commands')
+      .select(['inputHash', 'refused', 'outcome'])
+      .where('clientId', '=', clientId)
+      .where('businessId', '=', businessId)
+      .executeTakeFirst();
+    if (earlier && earlier.inputHash !== inputHash) throw conflict();
+    if (earlier) return { branches, outcome: earlier };
+
+    const outcome = await decide({ ...context, ...caller.identity, ...{ approver, commandSecret: command.secret } });
+    const saved = await db
+      .insertInto('commands')
+      .values({ businessId, clientId, inputHash, ...outcome, createdAt: context.now })
+      // The lock does not cover a command that is using this clientId in another branch right now.
+      .onConflict((on) => on.doNothing())
+      .executeTakeFirst();
+    if (!saved.numInsertedOrUpdatedRows) throw conflict();
+    return { branches, outcome };
+  });
+  core.committed(branches, setup);
+  return outcome;
+}
+
+async function lockAndAuthorise(
+  core: Core,
+  db: Db,
+  { operation, credentials, input, setup }: Command,
+): Promise<{ branches: Row<'branches'>[]; caller: Caller; context: Writing }> {
+  let caller = await identify(db, operation, credentials, input);
+  const { business } = caller;
+  const anchor = anchorOf(db, operation, caller, input);
+  const branch = anchor && found(await lockBranch(db, anchor.branchId, setup, business.id), anchor.name);
+  const branches = branch ? [branch] : await lockBusiness(db, business.id);
+
+  // On PostgreSQL the caller may have lost their rights while this waited for the lock. SQLite has one writer.
+  if (core.database.dialect === 'postgres') caller = await identify(db, operation, credentials, input);
+  const context = branch
+    ? core.branchWriting(db, business, assertWorksIn(caller, branch), setup)
+    : core.writing(db, business);
+  return { branches, caller, context };
+}
+
+function conflict(): Refusal {
+  return new Refusal('clientIdConflict', 'Bu işlem numarası başka bir işlem için kullanılmış.');
+}
+
+export function reviveRefusal(stored: unknown): Refusal {
+  const code = fieldOf(stored, 'code');
+  const lineIndex = fieldOf(stored, 'lineIndex');
+  return new Refusal(
+    isRefusalCode(code) ? code : 'invalidInput',
+    String(fieldOf(stored, 'message')),
+    typeof lineIndex === 'number' ? lineIndex : undefined,
+  );
+}

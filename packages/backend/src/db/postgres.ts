@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { Kysely, PostgresDialect } from 'kysely';
+import type { Client, ClientConfig } from 'pg';
+import type { Change, Database } from './database';
+import type { Schema } from './schema';
+
+const CHANNEL = 'garson_changes';
+const RELISTEN_MS = 1000;
+
+export async function openPostgres(url: string, { poolSize = 10 }: { poolSize?: number } = {}): Promise<Database> {
+  const { default: pg } = await import('pg');
+  const types = new pg.TypeOverrides();
+  // Times, amounts and their sums all fit a double exactly.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const config: ClientConfig = { connectionString: url, types, connectionTimeoutMillis: 5000, keepAlive: true };
+
+  // A broken connection fails the query that uses it and leaves the pool; unheard, its event would end the process.
+  const ignore = (): void => {};
+  const pool = new pg.Pool({ ...config, max: poolSize, idle_in_transaction_session_timeout: 30_000 });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const db = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
+
+  const origin = randomUUID();
+  let channel: Client | undefined;
+  let relisten: NodeJS.Timeout | undefined;
+  let closed = false;
+
+  function listen(listener: (change: Change) => void): void {
+    const client = new pg.Client(config);
+    channel = client;
+    client.on('error', ignore);
+    client.once('end', () => {
+      if (!closed) relisten = setTimeout(listen, RELISTEN_MS, listener);
+    });
+    client.on('notification', ({ payload = '' }) => {
+      const [from, businessId = '', branchId = '', setup] = payload.split(' ');
+      if (from !== origin) listener({ businessId, branchId, setup: setup === 'true' });
+    });
+    client
+      .connect()
+      // A notification is only a hint, so it need not wait for the disk.
+      .then(() => client.query(`set synchronous_commit = off; listen ${CHANNEL}`))
+      .catch(() => client.end());
+  }
+
+  // Sent after the commit: a NOTIFY inside it would take a lock that makes all branches commit one at a time.
+  const unsent = new Set<string>();
+  let sending = false;
+  async function sendNotifications(): Promise<void> {
+    sending = true;
+    while (unsent.size > 0) {
+      const payloads = [...unsent];
+      unsent.clear();
+      await (channel ?? pool)
+        .query('select pg_notify($1, p) from unnest($2::text[]) p', [CHANNEL, payloads])
+        .catch(ignore);
+    }
+    sending = false;
+  }
+
+  return {
+    dialect: 'postgres',
+    db,
+    read: (work) => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+    write: (work) => db.transaction().execute(work),
+    publish({ businessId, branchId, setup }) {
+      unsent.add(`${origin} ${businessId} ${branchId} ${setup}`);
+      if (!sending) void sendNotifications();
+    },
+    onRemoteChange: listen,
+    async close() {
+      closed = true;
+      clearTimeout(relisten);
+      await Promise.all([channel?.end(), db.destroy()]);
+    },
+  };
+}

@@ -1,0 +1,143 @@
+import type { Floor, FloorVisit } from '@garson/contract';
+import { groupBy, MINUTE_MS, sum, tableStateOf } from '@garson/domain';
+import { sql } from 'kysely';
+import { openBalances } from '../bills/open-bills';
+import type { BranchReading } from '../core/context';
+
+/** How long a paid takeaway waits on the floor for someone to mark it handed over. */
+const PAID_TAKEAWAY_MS = 120 * MINUTE_MS;
+
+const UNSERVED = sql`from "orderLines" where "visitId" = visits.id and "servedAt" is null`;
+const UNSERVED_UNITS = sql<number>`(select coalesce(sum(qty - "voidedQty"), 0) ${UNSERVED})`;
+const READY_UNITS = sql<number>`(select coalesce(sum(qty - "voidedQty"), 0) ${UNSERVED} and "kitchenStatus" = 'ready')`;
+const HELD_LINES = sql<number>`(
+  select count(*) from "orderLines" line join tickets on tickets.id = line."ticketId"
+  where line."visitId" = visits.id and line.qty > line."voidedQty" and tickets."firedAt" is null)`;
+
+interface Party {
+  tableId: string | null;
+  name: string | null;
+  billRequested: boolean;
+  openBillIds: string[];
+  visit: FloorVisit;
+}
+
+async function loadParties(context: BranchReading): Promise<Party[]> {
+  const { db, branch, now } = context;
+  const billsByVisit = groupBy(await openBalances(context), ({ visitId }) => visitId);
+  const seated = db
+    .selectFrom('bills')
+    .select('visitId as id')
+    .where('branchId', '=', branch.id)
+    .where('closedAt', 'is', null);
+  const paidTakeaways = db
+    .selectFrom('visits')
+    .select('id')
+    .where('branchId', '=', branch.id)
+    .where('tableId', 'is', null)
+    .where('closedAt', '>', now - PAID_TAKEAWAY_MS)
+    .where(UNSERVED_UNITS, '>', 0);
+  const visits = await db
+    .selectFrom('visits')
+    .leftJoin('users', 'users.id', 'visits.waiterId')
+    .select([
+      'visits.id',
+      'tableId',
+      'visits.name',
+      'billRequested',
+      'openedAt',
+      'guestCount',
+      'waiterId',
+      'users.name as waiterName',
+    ])
+    .select([READY_UNITS.as('readyCount'), HELD_LINES.as('heldLines')])
+    .where('visits.id', 'in', seated.unionAll(paidTakeaways))
+    .orderBy('visits.id')
+    .execute();
+
+  return visits.map(
+    ({ id, tableId, name, billRequested, openedAt, guestCount, waiterId, waiterName, readyCount, heldLines }) => {
+      const bills = billsByVisit.get(id) ?? [];
+      return {
+        tableId,
+        name,
+        billRequested,
+        openBillIds: bills.map((bill) => bill.id),
+        visit: {
+          id,
+          openedAt,
+          waiter: waiterId && waiterName ? { id: waiterId, name: waiterName } : null,
+          guestCount,
+          total: sum(bills.map(({ total }) => total)),
+          remaining: sum(bills.map(({ remaining }) => remaining)),
+          readyCount,
+          holding: heldLines > 0,
+        },
+      };
+    },
+  );
+}
+
+function loadAreas({ db, branch }: BranchReading): Promise<{ id: string; name: string }[]> {
+  return db
+    .selectFrom('areas')
+    .select(['id', 'name'])
+    .where('branchId', '=', branch.id)
+    .where('archivedAt', 'is', null)
+    .orderBy('sort')
+    .orderBy('id')
+    .execute();
+}
+
+export async function loadFloor(context: BranchReading): Promise<Floor> {
+  const { db, branch } = context;
+  const parties = await loadParties(context);
+  const tables = await db
+    .selectFrom('tables')
+    .select(['id', 'areaId', 'label', 'turn'])
+    .where('branchId', '=', branch.id)
+    .where('archivedAt', 'is', null)
+    .orderBy('sort')
+    .orderBy('id')
+    .execute();
+  const pending = await db
+    .selectFrom('orders')
+    .select('tableId')
+    .where('branchId', '=', branch.id)
+    .where('decidedAt', 'is', null)
+    .execute();
+  const requests = await db
+    .selectFrom('requests')
+    .select('tableId')
+    .where('branchId', '=', branch.id)
+    .where('handledAt', 'is', null)
+    .execute();
+
+  const tablesByArea = groupBy(tables, ({ areaId }) => areaId);
+  const partiesByTable = groupBy(parties, ({ tableId }) => tableId);
+  const pendingByTable = groupBy(pending, ({ tableId }) => tableId);
+  const requestsByTable = groupBy(requests, ({ tableId }) => tableId);
+  return {
+    areas: (await context.cached(loadAreas)).map((area) => ({
+      ...area,
+      tables: (tablesByArea.get(area.id) ?? []).map(({ id, label, turn }) => {
+        const party = partiesByTable.get(id)?.[0];
+        return {
+          id,
+          label,
+          state: tableStateOf(party),
+          openBillIds: party?.openBillIds ?? [],
+          pendingApprovals: pendingByTable.get(id)?.length ?? 0,
+          openRequests: requestsByTable.get(id)?.length ?? 0,
+          turn,
+          visit: party?.visit ?? null,
+        };
+      }),
+    })),
+    takeaways: (partiesByTable.get(null) ?? []).map(({ name, openBillIds, visit }) => ({
+      name: name ?? '',
+      openBillIds,
+      visit,
+    })),
+  };
+}

@@ -1,0 +1,90 @@
+import type { ParsedInput } from '@garson/contract';
+import { Refusal, takeawayLabel } from '@garson/domain';
+import type { BranchWriting, Handlers } from '../core/context';
+import { found } from '../core/not-found';
+import { authorOf } from '../session/author';
+import { followOpenVisit, followVisit, loadTable, resumeParty, type Seat, seatAt, seatNewParty } from '../visits/visit';
+import { priceLines, sendLines } from './lines';
+
+/** Finds the party that the waiter meant. An order that was long on its way must never reach the next one. */
+async function seatFor(
+  context: BranchWriting,
+  { tableId, visitId, seenTurn, takeawayName, guestCount }: ParsedInput<'orders.create'>,
+  waiterId: string,
+): Promise<Seat & { tableId: string | null }> {
+  if (visitId) {
+    const visit = await followOpenVisit(context, visitId);
+    return { ...(await resumeParty(context, visit.id, guestCount)), tableId: visit.tableId };
+  }
+  if (tableId) {
+    const table = await loadTable(context, tableId);
+    if (seenTurn !== undefined && seenTurn < table.turn) {
+      throw new Refusal(
+        'visitClosed',
+        `Bu sipariş alındıktan sonra ${table.label} boşaldı. Doğru masada olduğunu kontrol edin.`,
+      );
+    }
+    return { ...(await seatAt(context, table, waiterId, guestCount)), tableId };
+  }
+  const name = takeawayLabel(found(takeawayName, 'Masa'));
+  return { ...(await seatNewParty(context, { name, waiterId, guestCount })), tableId: null };
+}
+
+export const orderHandlers = {
+  async 'orders.create'(context, input) {
+    const { db, now, branch, today } = context;
+    const createdBy = await authorOf(context, input.authorId);
+    const { tableId, ...seat } = await seatFor(context, input, createdBy);
+    const lines = await priceLines(context, input.lines);
+
+    const orderId = context.newId();
+    await db
+      .insertInto('orders')
+      .values({
+        id: orderId,
+        branchId: branch.id,
+        tableId,
+        source: 'staff',
+        status: 'sent',
+        clientId: input.clientId,
+        createdBy,
+        takenAt: Math.min(input.takenAt ?? now, now),
+        createdAt: now,
+        businessDate: today,
+        decidedAt: now,
+      })
+      .execute();
+    await sendLines(context, orderId, seat, lines, input.heldCourses);
+    return { orderId, ...seat, status: 'sent' };
+  },
+
+  async 'orders.fire'(context, { visitId, course }) {
+    const { db, now } = context;
+    const visit = await followVisit(context, visitId);
+    const fired = await db
+      .updateTable('tickets')
+      .set({ firedAt: now })
+      .where(
+        'id',
+        'in',
+        db.selectFrom('orderLines').select('ticketId').where('visitId', '=', visit.id).where('course', '=', course),
+      )
+      .where('firedAt', 'is', null)
+      .returning('id')
+      .execute();
+    if (fired.length > 0) await context.announce({ type: 'courseFired', ticketIds: fired.map(({ id }) => id) });
+    return {};
+  },
+
+  async 'orders.markServed'(context, { visitId, orderLineIds }) {
+    const visit = await followVisit(context, visitId);
+    const ready = context.db
+      .updateTable('orderLines')
+      .set({ servedAt: context.now })
+      .where('visitId', '=', visit.id)
+      .where('kitchenStatus', '=', 'ready')
+      .where('servedAt', 'is', null);
+    await (orderLineIds ? ready.where('id', 'in', orderLineIds) : ready).execute();
+    return {};
+  },
+} satisfies Partial<Handlers>;
