@@ -74,7 +74,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     setInterval(() => backend.sweep().catch(env.onFault), SWEEP_MS),
   ];
 
-  const listening = app.addresses()[0]?.port ?? port;
+  const address = app.server.address();
+  const listening = typeof address === 'object' && address ? address.port : port;
   return {
     url: `http://127.0.0.1:${listening}`,
     port: listening,

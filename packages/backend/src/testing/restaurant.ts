@@ -124,7 +124,12 @@ export interface RestaurantOptions {
 export async function openBackend({ database: given, env }: RestaurantOptions = {}) {
   const database = given ?? (await openTestDatabase());
   await migrate(database, 'real');
-  const clock = { now: FRIDAY_EVENING, advance: (ms: number) => void (clock.now += ms) };
+  const clock = {
+    now: FRIDAY_EVENING,
+    advance(ms: number) {
+      clock.now += ms;
+    },
+  };
   const backend = new Backend(database, systemEnvironment({ now: () => clock.now, scryptCost: CHEAP_SCRYPT, ...env }));
   async function close() {
     backend.core.closing.abort();
