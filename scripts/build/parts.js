@@ -24,7 +24,6 @@ export const parts = [
   },
   webPart('staff', 'the staff app', exportWithExpo),
   webPart('panel', 'the panel', buildWithVite),
-  webPart('guest', 'the guest menu', buildWithVite),
 ];
 
 /** @typedef {(folder: string, options: import('../checkout/programs.js').RunOptions) => Promise<void>} Bundler */
@@ -68,7 +67,11 @@ async function bundleServer(folder) {
   const { build } = await import('esbuild');
   await build({
     absWorkingDir: root,
-    entryPoints: { main: 'apps/cli/src/main.ts', worker: 'apps/server/src/worker.ts' },
+    entryPoints: {
+      main: 'apps/cli/src/main.ts',
+      worker: 'apps/server/src/worker.ts',
+      'backup-worker': 'apps/cli/src/backups/backup-worker.ts',
+    },
     outdir: folder,
     bundle: true,
     platform: 'node',

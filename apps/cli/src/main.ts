@@ -1,8 +1,10 @@
 import { Refusal } from '@garson/domain';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { addBackupCommand } from './commands/backup';
 import { addMenuCommand } from './commands/menu';
 import { addPrintAgentCommand } from './commands/print-agent';
+import { addServeCommands } from './commands/serve';
 import { inTurkish } from './in-turkish';
 import { OperatorError } from './operator-error';
 
@@ -13,6 +15,8 @@ const program = inTurkish(new Command('garson-pos'))
   .description('Kafe ve restoranlar için sipariş, mutfak ve kasa sistemi.')
   .version(version, '-v, --version', 'sürümü gösterir');
 
+addServeCommands(program);
+addBackupCommand(program);
 addMenuCommand(program);
 addPrintAgentCommand(program);
 

@@ -4,6 +4,7 @@ import type { Core, Listener } from './core/core';
 import { forgetOldGuesses } from './core/throttle';
 import { correctionHandlers } from './corrections/handlers';
 import { floorHandlers } from './floor/handlers';
+import { itemHandlers } from './items/handlers';
 import { kitchenHandlers } from './kitchen/handlers';
 import { menuHandlers } from './menu/handlers';
 import { menuFileHandlers } from './menu-file/handlers';
@@ -19,6 +20,7 @@ import { shiftHandlers } from './shifts/handlers';
 export const HANDLERS: Handlers = {
   ...sessionHandlers,
   ...menuHandlers,
+  ...itemHandlers,
   ...floorHandlers,
   ...orderHandlers,
   ...kitchenHandlers,

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-const REASONS = ['hourly', 'manual', 'before-upgrade', 'before-restore'] as const;
+const REASONS = ['hourly', 'manual', 'before-upgrade'] as const;
 export type BackupReason = (typeof REASONS)[number];
 
 export interface BackupFile {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { closeSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
 import Database from 'better-sqlite3';
 
-export const UNFINISHED_SUFFIX = '.unfinished';
+const UNFINISHED_SUFFIX = '.unfinished';
 
 /**
  * Copies one consistent moment of a database, while others go on writing to it. The copy gets its name only once it
@@ -21,7 +21,7 @@ export function copyDatabase(source: string, target: string): void {
   }
 }
 
-export function reading<T>(file: string, read: (db: Database.Database) => T): T {
+function reading<T>(file: string, read: (db: Database.Database) => T): T {
   const db = new Database(file, { readonly: true, fileMustExist: true });
   try {
     return read(db);

@@ -32,7 +32,7 @@ test('half a year switched off does not cost a restaurant its old backups', () =
 });
 
 test('only hourly backups are thinned', () => {
-  const special = ['manual', 'before-upgrade', 'before-restore'].map((reason) => ({
+  const special = ['manual', 'before-upgrade'].map((reason) => ({
     path: reason,
     takenAt: START - 400 * DAY,
     reason,

@@ -11,8 +11,6 @@ export interface DataFolder {
   database: string;
   backups: string;
   lock: string;
-  /** A checked backup that waits here takes the database's place as soon as no server has it open. */
-  pendingRestore: string;
 }
 
 export function dataOption(): Option {
@@ -28,7 +26,6 @@ export function dataFolderOf(named: string | undefined, kind: DataKind = 'real')
     database: join(path, 'garson.sqlite'),
     backups: join(path, 'backups'),
     lock: join(path, 'server.lock'),
-    pendingRestore: join(path, 'restore.sqlite'),
   };
 }
 

@@ -23,6 +23,12 @@ export async function throttled(
 
   await core.database.write(async (db) => {
     for (const { key, burst, everyMs } of keyed) {
+      // No guess can run up more than the burst, so a later time means that the clock was set back.
+      await db
+        .deleteFrom('throttles')
+        .where('key', '=', key)
+        .where('restoredAt', '>', now + (burst + 1) * everyMs)
+        .execute();
       const { restoredAt } = await db
         .insertInto('throttles')
         .values({ key, restoredAt: now + everyMs })

@@ -1,6 +1,7 @@
 import { bills } from './bills';
 import { corrections } from './corrections';
 import { floor } from './floor';
+import { items } from './items';
 import { kitchen } from './kitchen';
 import { menu } from './menu';
 import { menuFile } from './menu-file';
@@ -15,6 +16,7 @@ import { shifts } from './shifts';
 export const operations = {
   ...session,
   ...menu,
+  ...items,
   ...floor,
   ...orders,
   ...kitchen,
