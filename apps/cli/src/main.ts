@@ -2,6 +2,7 @@ import { Refusal } from '@garson/domain';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { addBackupCommand } from './commands/backup';
+import { addBusinessCommand } from './commands/business';
 import { addMenuCommand } from './commands/menu';
 import { addPrintAgentCommand } from './commands/print-agent';
 import { addServeCommands } from './commands/serve';
@@ -16,6 +17,7 @@ const program = inTurkish(new Command('garson-pos'))
   .version(version, '-v, --version', 'sürümü gösterir');
 
 addServeCommands(program);
+addBusinessCommand(program);
 addBackupCommand(program);
 addMenuCommand(program);
 addPrintAgentCommand(program);

@@ -2,7 +2,7 @@ import { isRefusalCode, Refusal, type RefusalCode } from '@garson/domain';
 import { NoAnswerError } from './no-answer';
 import type { Platform } from './platform';
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 export interface JsonRequest {
   url: string;

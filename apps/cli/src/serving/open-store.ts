@@ -18,12 +18,18 @@ export interface Store {
   close(): Promise<void>;
 }
 
-/** Claims, opens and migrates the database: PostgreSQL if `DATABASE_URL` is set, otherwise the folder's file. */
-export async function openStore(folder: DataFolder, kind: DataKind): Promise<Store> {
+/** PostgreSQL if `DATABASE_URL` is set, otherwise the folder's file. */
+export function sourceOf(folder: DataFolder): DatabaseSource {
   const url = process.env.DATABASE_URL;
-  const source = url ? { url } : { file: folder.database };
-  if (!url) ensureWritable(folder.path);
-  const lock = url ? undefined : tryLock(folder);
+  return url ? { url } : { file: folder.database };
+}
+
+/** Claims, opens and migrates the database. */
+export async function openStore(folder: DataFolder, kind: DataKind): Promise<Store> {
+  const source = sourceOf(folder);
+  const inFolder = 'file' in source;
+  if (inFolder) ensureWritable(folder.path);
+  const lock = inFolder ? tryLock(folder) : undefined;
   if (lock === null)
     throw new OperatorError(`${folder.path} klasörünü başka bir Garson POS sunucusu kullanıyor; önce onu kapatın.`);
 
@@ -35,7 +41,7 @@ export async function openStore(folder: DataFolder, kind: DataKind): Promise<Sto
   try {
     database = await openDatabase(source);
     const found = await readInstallation(database.dialect, database.db);
-    if (!url && found && found.formatVersion < FORMAT_VERSION) await takeBackup(folder, 'before-upgrade');
+    if (inFolder && found && found.formatVersion < FORMAT_VERSION) await takeBackup(folder, 'before-upgrade');
     await migrate(database, kind);
     return { source, database, close };
   } catch (error) {

@@ -31,7 +31,8 @@ export async function serve(kind: DataKind, options: ServeOptions): Promise<void
   const store = await openStore(folder, kind);
   try {
     const business = await store.database.db.selectFrom('businesses').select('id').limit(1).executeTakeFirst();
-    if (!business && kind === 'real') console.error('Henüz bir işletme yok. Denemek için: garson-pos demo');
+    if (!business && kind === 'real')
+      console.error('Henüz bir işletme yok. Kurmak için: garson-pos business create --code KOD --name AD');
     if (!business && kind === 'demo') {
       console.error('Örnek restoran hazırlanıyor…');
       await fillDemo(store.database, { sales: options.sales ?? true });

@@ -40,9 +40,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
       </Stack.Navigator>
-      {watchers.map(
-        ({ permission, component: Watcher }, index) => can(role, permission) && <Watcher key={index} />,
-      )}
+      {watchers.map(({ permission, component: Watcher }, index) => can(role, permission) && <Watcher key={index} />)}
     </NavigationContainer>
   );
 }

@@ -6,7 +6,7 @@ import { useSessionState } from '../session/useSession';
 import { mayDiscard, mayRelease } from './queueRights';
 import type { OrderDetails, StaffOrder } from './queueSlice';
 
-export type NewOrder = Omit<OrderDetails, 'cartKey'> & { payload: Input<'orders.create'> };
+type NewOrder = Omit<OrderDetails, 'cartKey'> & { payload: Input<'orders.create'> };
 
 /** Each action resolves to whether it was done. If not, nothing has changed. */
 export interface OutboxView {

@@ -10,7 +10,7 @@ export function ThemeProvider({ scheme, children }: { scheme?: Scheme; children:
   return <SchemeContext value={scheme ?? device}>{children}</SchemeContext>;
 }
 
-export function useScheme(): Scheme {
+function useScheme(): Scheme {
   return useContext(SchemeContext);
 }
 

@@ -70,7 +70,7 @@ export async function createBusiness(
   });
 }
 
-export async function insertBranch(context: Writing, blueprint: BranchBlueprint): Promise<string> {
+async function insertBranch(context: Writing, blueprint: BranchBlueprint): Promise<string> {
   const id = context.newId();
   await context.db
     .insertInto('branches')
@@ -87,7 +87,7 @@ export async function insertBranch(context: Writing, blueprint: BranchBlueprint)
 }
 
 /** Adds a blueprint's areas, tables, stations and menu to a branch. */
-export async function furnishBranch(
+async function furnishBranch(
   { db, newId, newToken }: Writing,
   branchId: string,
   blueprint: Omit<BranchBlueprint, 'name'>,

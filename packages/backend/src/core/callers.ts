@@ -28,7 +28,7 @@ export function businessOf(row: {
   return { id: row.businessId, code: row.code, name: row.businessName, timezone: row.timezone };
 }
 
-export function signedOut(): Refusal {
+function signedOut(): Refusal {
   return new Refusal('signedOut', 'Oturumunuz kapandı. Yeniden giriş yapın.');
 }
 

@@ -74,7 +74,7 @@ export interface Outside {
   credentials: Credentials;
 }
 
-export interface CommandSecret {
+interface CommandSecret {
   /** A secret that a retry of this command gets again, though it is stored nowhere. See `reveal`. */
   commandSecret(): string;
 }

@@ -1,6 +1,6 @@
 import type { Db, Row } from '../db/schema';
 import type { Anchor } from './branch-scope';
-import type { BranchWriting, Writing } from './context';
+import type { BranchWriting } from './context';
 import type { Core } from './core';
 
 /** Raises a branch's version. Until the transaction ends, every other writer to the branch waits here. */
@@ -53,19 +53,5 @@ export async function writeBranch<Value>(
     };
   });
   core.committed([branch], false);
-  return value;
-}
-
-/** The same for a whole business's set-up, such as a password reset from the command line. */
-export async function writeBusiness<Value>(
-  core: Core,
-  businessId: string,
-  work: (context: Writing) => Promise<Value>,
-): Promise<Value> {
-  const { branches, value } = await core.database.write(async (db) => {
-    const branches = await lockBusiness(db, businessId);
-    return { branches, value: await work(core.writing(db, await readBusiness(db, businessId))) };
-  });
-  core.committed(branches, true);
   return value;
 }

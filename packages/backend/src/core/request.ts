@@ -15,7 +15,7 @@ interface Erased {
   reveal?(result: unknown, secret: string): unknown;
 }
 export type AnyRun = Erased['run'];
-export type AnyHandler = AnyRun | Omit<Erased, 'run'>;
+type AnyHandler = AnyRun | Omit<Erased, 'run'>;
 
 /** A call whose input has been validated. */
 export interface Request {

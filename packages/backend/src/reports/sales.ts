@@ -19,7 +19,7 @@ export interface Sales {
 }
 
 /** One row for each key, with the named fields added up. */
-export function tally<Field extends string, Row extends Record<Field, number>>(
+function tally<Field extends string, Row extends Record<Field, number>>(
   rows: readonly Row[],
   keyOf: (row: Row) => unknown,
   fields: readonly Field[],

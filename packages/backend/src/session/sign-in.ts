@@ -25,7 +25,7 @@ function wrongCredentials(): Refusal {
 }
 
 /** Issues a token, provided that the password has not changed, nor the account closed, while it was being checked. */
-export async function startSession(
+async function startSession(
   core: Core,
   business: Business,
   { id: userId, passwordHash }: { id: string; passwordHash: string },

@@ -21,7 +21,7 @@ interface FakePlatform extends Platform {
 }
 
 /** Lets every promise that can settle do so. */
-export const settle = (): Promise<void> => new Promise((resolve) => setImmediate(resolve));
+const settle = (): Promise<void> => new Promise((resolve) => setImmediate(resolve));
 
 /** A clock and a network that do nothing until a test tells them to. */
 export function fakePlatform(): FakePlatform {

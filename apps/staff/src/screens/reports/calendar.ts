@@ -1,14 +1,16 @@
 import { addDays } from '@garson/domain';
+import dayjs from 'dayjs';
 import { reportsText } from '../../text/reports';
 
 const { months, weekdays } = reportsText.calendar;
 
 /** Monday is 0. */
-const weekdayOf = (date: string): number => (new Date(date).getUTCDay() + 6) % 7;
+const weekdayOf = (date: string): number => (dayjs(date).day() + 6) % 7;
 
 export const firstOfMonth = (date: string): string => `${date.slice(0, 7)}-01`;
-export const previousMonth = (date: string): string => firstOfMonth(addDays(firstOfMonth(date), -1));
-export const nextMonth = (date: string): string => firstOfMonth(addDays(firstOfMonth(date), 31));
+const monthAfter = (date: string, months: number): string => dayjs(date).add(months, 'month').format('YYYY-MM-01');
+export const previousMonth = (date: string): string => monthAfter(date, -1);
+export const nextMonth = (date: string): string => monthAfter(date, 1);
 
 /** Six whole weeks from a Monday, so that the grid keeps its height from month to month. */
 export function daysAround(month: string): string[] {
