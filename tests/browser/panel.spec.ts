@@ -17,3 +17,15 @@ test('a manager sees the day’s sales in the panel, and can open every page', a
     await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
   }
 });
+
+test('a meal card added in the panel reaches the cashier', async ({ page, server, restaurant: r }) => {
+  await page.goto(`${server.url}/panel/`);
+  await signIn(page, 'mudur');
+  await page.getByRole('tab', { name: 'Şube ayarları' }).click();
+  const brands = page.getByLabel('Yemek kartları').and(page.locator('input'));
+  await brands.fill('Paye');
+  await brands.press('Enter');
+  await page.getByRole('button', { name: 'Kaydet' }).click();
+  await expect(page.getByText('Ayarlar kaydedildi.')).toBeVisible();
+  expect((await r.kasiyer.call('session.get', {})).branches[0].mealCardBrands).toContain('Paye');
+});

@@ -5,6 +5,7 @@ import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { startFakePrinter } from '@garson/print-agent/testing';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -101,4 +102,34 @@ test('a business created beside a running server can sign in at once, and its co
   const { areas } = await server.post('/api/floor.list', { branchId: user.branchIds[0] }, token);
   expect(areas[0].tables.map(({ label }) => label)).toEqual(['Masa 1', 'Masa 2', 'Masa 3']);
   expect(await create()).toMatchObject({ code: 1, stdout: '', stderr: expect.stringContaining('kullanılıyor') });
+});
+
+test('with --print-agent the server prints by itself', SLOW, async () => {
+  const data = scratch();
+  const printer = await startFakePrinter();
+  onTestFinished(() => printer.switchOff());
+  const first = await start('demo', '--no-sales', '--data', data);
+  const { token, user } = await first.post('/auth/login', {
+    businessCode: 'demo',
+    username: 'mudur',
+    password: 'demo1234',
+  });
+  const command = (server, name, input) => server.post(`/api/${name}`, { clientId: randomUUID(), ...input }, token);
+  const agent = await command(first, 'printAgents.create', { branchId: user.branchIds[0], name: 'Kasa' });
+  const { printerId } = await command(first, 'printers.create', {
+    agentId: agent.agentId,
+    name: 'Kasa',
+    address: printer.address,
+    printsBills: true,
+    stationIds: [],
+  });
+  await command(first, 'printers.test', { printerId });
+  await first.stop('SIGTERM');
+
+  const printed = new Promise((resolve) => {
+    printer.onJob = resolve;
+  });
+  const second = await start('demo', '--data', data, `--print-agent=${agent.token}`);
+  await printed;
+  expect(await second.stop('SIGTERM')).toBe(0);
 });

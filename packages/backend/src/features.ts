@@ -1,4 +1,5 @@
 import { billHandlers } from './bills/handlers';
+import { branchHandlers } from './business/handlers';
 import type { Handlers } from './core/context';
 import type { Core, Listener } from './core/core';
 import { forgetOldGuesses } from './core/throttle';
@@ -19,6 +20,7 @@ import { shiftHandlers } from './shifts/handlers';
 /** One handler for each operation of the contract. */
 export const HANDLERS: Handlers = {
   ...sessionHandlers,
+  ...branchHandlers,
   ...menuHandlers,
   ...itemHandlers,
   ...floorHandlers,

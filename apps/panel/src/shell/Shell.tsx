@@ -19,6 +19,10 @@ const PAGES = [
     name: 'printers',
     Page: lazy(async () => ({ default: (await import('../pages/printing/PrintingPage')).PrintingPage })),
   },
+  {
+    name: 'settings',
+    Page: lazy(async () => ({ default: (await import('../pages/settings/SettingsPage')).SettingsPage })),
+  },
 ] as const;
 
 export function Shell({ session, onSignedOut }: { session: SignedIn; onSignedOut(): void }): ReactElement {

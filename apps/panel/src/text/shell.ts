@@ -10,5 +10,11 @@ export const shellText = {
   managersOnly: 'Panele yalnızca müdürler ve işletme sahipleri girebilir.',
   branch: 'Şube',
   loading: 'Yükleniyor',
-  pages: { reports: 'Raporlar', audit: 'İşlem geçmişi', menu: 'Menü aktarımı', printers: 'Yazıcılar' },
+  pages: {
+    reports: 'Raporlar',
+    audit: 'İşlem geçmişi',
+    menu: 'Menü aktarımı',
+    printers: 'Yazıcılar',
+    settings: 'Şube ayarları',
+  },
 };

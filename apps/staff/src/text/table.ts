@@ -28,6 +28,7 @@ export const tableText = {
   },
   line: {
     held: 'Bekletiliyor',
+    sent: 'Gönderildi',
     served: 'Servis edildi',
     voided: { cancelled: 'İptal', wasted: 'Zayi' },
     complimentary: 'İkram',

@@ -22,11 +22,13 @@ export async function loadVisitView(context: BranchReading, visitId: string): Pr
     .innerJoin('orderLines', 'orderLines.id', 'billLines.orderLineId')
     .innerJoin('orders', 'orders.id', 'orderLines.orderId')
     .leftJoin('tickets', 'tickets.id', 'orderLines.ticketId')
+    .leftJoin('stations', 'stations.id', 'orderLines.stationId')
     .leftJoin('users', (join) =>
       join.on('users.id', '=', (eb) => eb.fn.coalesce('orders.createdBy', 'orders.decidedBy')),
     )
     .select([
       'billLines.id as lineId',
+      'hasScreen',
       'servedAt',
       'ticketId',
       'firedAt',
@@ -55,9 +57,18 @@ export async function loadVisitView(context: BranchReading, visitId: string): Pr
     guestCount,
     orders: [...groupBy(progress, (row) => row.id).values()].map((rows) => {
       const { id, clientId, source, status, takenBy, sentAt } = rows[0];
-      const orderLines = rows.flatMap(({ lineId, servedAt, ticketId, firedAt }) => {
+      const orderLines = rows.flatMap(({ lineId, servedAt, ticketId, firedAt, hasScreen }) => {
         const line = lines.get(lineId);
-        return line ? [{ ...line, held: ticketId !== null && firedAt === null, served: servedAt !== null }] : [];
+        return line
+          ? [
+              {
+                ...line,
+                held: ticketId !== null && firedAt === null,
+                served: servedAt !== null,
+                tracked: hasScreen === true,
+              },
+            ]
+          : [];
       });
       return { id, clientId, source, status, takenBy, sentAt, lines: orderLines };
     }),

@@ -39,7 +39,13 @@ const wholeFloor = z.object({
   takeaways: z.array(takeaway),
 });
 
-const visitLine = bill.shape.lines.element.extend({ billId: id, held: z.boolean(), served: z.boolean() });
+const visitLine = bill.shape.lines.element.extend({
+  billId: id,
+  held: z.boolean(),
+  served: z.boolean(),
+  /** False for a line that shows on no kitchen screen, so that nobody reports how far it is. */
+  tracked: z.boolean(),
+});
 
 const visitOrder = z.object({
   id,

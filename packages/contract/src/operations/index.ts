@@ -1,4 +1,5 @@
 import { bills } from './bills';
+import { branches } from './branches';
 import { corrections } from './corrections';
 import { floor } from './floor';
 import { items } from './items';
@@ -15,6 +16,7 @@ import { shifts } from './shifts';
 /** Every operation of the system. Routes, the OpenAPI document, the `Api` type and the permission tests derive from it. */
 export const operations = {
   ...session,
+  ...branches,
   ...menu,
   ...items,
   ...floor,

@@ -8,6 +8,7 @@ const KITCHEN_TONES = { new: 'free', preparing: 'occupied', ready: 'ready' } as 
 export function stateOfLine(line: VisitLine): { label: string; tone: StateTone } {
   if (line.voidKind) return { label: tableText.line.voided[line.voidKind], tone: 'danger' };
   if (line.held) return { label: tableText.line.held, tone: 'waiting' };
+  if (!line.tracked) return { label: tableText.line.sent, tone: 'free' };
   if (line.served) return { label: tableText.line.served, tone: 'free' };
   return { label: KITCHEN_STATUS_NAMES[line.kitchenStatus], tone: KITCHEN_TONES[line.kitchenStatus] };
 }

@@ -1,0 +1,10 @@
+export const settingsText = {
+  title: 'Şube ayarları',
+  mealCardBrands: 'Yemek kartları',
+  quickNotes: 'Hazır notlar',
+  listHint: 'Yazıp Enter’a basın.',
+  holdLaterCourses: 'Sonraki servisleri Marş verilene kadar beklet',
+  save: 'Kaydet',
+  saved: 'Ayarlar kaydedildi.',
+  noAnswer: 'Sunucuya ulaşılamadı. Yeniden deneyin.',
+};
