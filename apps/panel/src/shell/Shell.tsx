@@ -1,74 +1,78 @@
-import { createApi, standardPlatform } from '@garson/client';
-import type { SignedIn } from '@garson/contract';
-import { Button, Container, Group, Loader, NativeSelect, Tabs, Text } from '@mantine/core';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
+import { can } from '@garson/domain';
+import { ActionIcon, Alert, Drawer, NativeSelect, Stack, Text } from '@mantine/core';
+import { useDisclosure, useDocumentTitle } from '@mantine/hooks';
+import { Menu, WifiOff } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { Redirect, Route, useLocation } from 'wouter';
+import { useOnline } from '../data/api';
+import { useSession } from '../session/useSession';
 import { shellText as text } from '../text/shell';
+import { Navigation } from './Navigation';
+import { PageBoundary } from './PageBoundary';
+import { PAGES } from './pages';
+import classes from './shell.module.css';
 
-const PAGES = [
-  {
-    name: 'reports',
-    Page: lazy(async () => ({ default: (await import('../pages/reports/ReportsPage')).ReportsPage })),
-  },
-  { name: 'audit', Page: lazy(async () => ({ default: (await import('../pages/reports/AuditPage')).AuditPage })) },
-  {
-    name: 'menu',
-    Page: lazy(async () => ({ default: (await import('../pages/menu-file/MenuFilePage')).MenuFilePage })),
-  },
-  {
-    name: 'printers',
-    Page: lazy(async () => ({ default: (await import('../pages/printing/PrintingPage')).PrintingPage })),
-  },
-  {
-    name: 'settings',
-    Page: lazy(async () => ({ default: (await import('../pages/settings/SettingsPage')).SettingsPage })),
-  },
-] as const;
-
-export function Shell({ session, onSignedOut }: { session: SignedIn; onSignedOut(): void }): ReactElement {
-  const [api] = useState(() =>
-    createApi({ baseUrl: location.origin, token: session.token, onSignedOut, platform: standardPlatform() }),
-  );
-  const [queries] = useState(() => new QueryClient());
-  const [branchId, setBranchId] = useState(session.branches[0]?.id ?? '');
-  useEffect(() => () => api.close(), [api]);
+export function Shell(): ReactElement {
+  const { user, business, branches, branch, chooseBranch } = useSession();
+  const isOnline = useOnline();
+  const [isDrawerOpen, drawer] = useDisclosure();
+  const [path] = useLocation();
+  const pages = PAGES.filter(({ permission = 'manage' }) => can(user.role, permission));
+  const current = pages.find((page) => `${path}/`.startsWith(`${page.path}/`));
+  useDocumentTitle(`${current?.title ?? business.name} · ${text.product}`);
+  const navigation = <Navigation pages={pages} current={current} onChosen={drawer.close} />;
 
   return (
-    <QueryClientProvider client={queries}>
-      <Container size="lg" py="md">
-        <Group component="header" justify="space-between" mb="sm">
-          <Text fw={600} size="lg">
-            {session.business.name}
-          </Text>
-          <Group gap="xs">
-            <NativeSelect
-              aria-label={text.branch}
-              value={branchId}
-              onChange={(event) => setBranchId(event.currentTarget.value)}
-              data={session.branches.map(({ id, name }) => ({ value: id, label: name }))}
-            />
-            <Button variant="default" onClick={() => api.call('session.signOut', {}).then(onSignedOut, onSignedOut)}>
-              {text.signOut}
-            </Button>
-          </Group>
-        </Group>
-        <Tabs component="main" defaultValue="reports" keepMounted={false}>
-          <Tabs.List mb="lg">
-            {PAGES.map(({ name }) => (
-              <Tabs.Tab key={name} value={name} h={48}>
-                {text.pages[name]}
-              </Tabs.Tab>
-            ))}
-          </Tabs.List>
-          {PAGES.map(({ name, Page }) => (
-            <Tabs.Panel key={name} value={name}>
-              <Suspense fallback={<Loader role="status" aria-label={text.loading} />}>
-                <Page key={branchId} api={api} profile={session} branchId={branchId} />
-              </Suspense>
-            </Tabs.Panel>
-          ))}
-        </Tabs>
-      </Container>
-    </QueryClientProvider>
+    <div className={classes.shell}>
+      <header className={classes.header} data-screen-only>
+        <ActionIcon hiddenFrom="md" variant="subtle" size={48} aria-label={text.navigation} onClick={drawer.open}>
+          <Menu />
+        </ActionIcon>
+        <Text fw={600} fz={18} flex={1} truncate>
+          {business.name}
+        </Text>
+        <Text c="dimmed" visibleFrom="sm" truncate>
+          {user.name}
+        </Text>
+        {branches.length > 1 && (
+          <NativeSelect
+            maw="42%"
+            aria-label={text.branch}
+            value={branch.id}
+            data={branches.map(({ id, name }) => ({ value: id, label: name }))}
+            onChange={(event) => chooseBranch(event.currentTarget.value)}
+          />
+        )}
+      </header>
+      <div className={classes.rail} data-screen-only>
+        {navigation}
+      </div>
+      <Drawer
+        opened={isDrawerOpen}
+        size={300}
+        title={text.navigation}
+        styles={{ body: { padding: 0 } }}
+        closeButtonProps={{ size: 44 }}
+        onClose={drawer.close}
+      >
+        {navigation}
+      </Drawer>
+      <Stack component="main" className={classes.page}>
+        {!isOnline && (
+          <Alert color="orange" icon={<WifiOff />} data-screen-only>
+            {text.offline}
+          </Alert>
+        )}
+        {current ? (
+          <PageBoundary key={`${current.path} ${branch.id}`}>
+            <Route path={current.path} nest>
+              <current.Page />
+            </Route>
+          </PageBoundary>
+        ) : (
+          pages[0] && <Redirect to={pages[0].path} replace />
+        )}
+      </Stack>
+    </div>
   );
 }

@@ -1,10 +1,6 @@
 export const printingText = {
   title: 'Yazıcılar',
   intro: 'Mutfak fişleri ve hesaplar, işletmedeki bir bilgisayarda çalışan yazdırma programı üzerinden basılır.',
-  loading: 'Yükleniyor',
-  save: 'Kaydet',
-  cancel: 'Vazgeç',
-  close: 'Kapat',
   printers: {
     title: 'Tanımlı yazıcılar',
     none: 'Henüz yazıcı yok. Yazıcısız da çalışabilirsiniz: siparişler mutfak ekranına düşer.',
@@ -71,5 +67,4 @@ export const printingText = {
     reprint: 'Kopyasını yazdır',
     dismiss: 'Yazdırmaktan vazgeç',
   },
-  of: (action: string, what: string): string => `${action}: ${what}`,
 };

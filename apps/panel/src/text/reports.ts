@@ -1,9 +1,6 @@
 export const reportsText = {
   title: 'Raporlar',
   export: 'Excel’e aktar',
-  loading: 'Yükleniyor…',
-  loadFailed: 'Yüklenemedi',
-  retry: 'Tekrar dene',
   downloadFailed: 'Dosya indirilemedi',
   showMore: 'Daha fazla göster',
   showMoreOf: (hidden: number): string => `Daha fazla göster (${hidden} satır daha)`,

@@ -1,10 +1,9 @@
 export const settingsText = {
-  title: 'Şube ayarları',
+  title: 'Ayarlar',
   mealCardBrands: 'Yemek kartları',
   quickNotes: 'Hazır notlar',
   listHint: 'Yazıp Enter’a basın.',
   holdLaterCourses: 'Sonraki servisleri Marş verilene kadar beklet',
   save: 'Kaydet',
   saved: 'Ayarlar kaydedildi.',
-  noAnswer: 'Sunucuya ulaşılamadı. Yeniden deneyin.',
 };

@@ -1,18 +1,20 @@
-import type { Api } from '@garson/contract';
-import { Group, Stack, Title } from '@mantine/core';
 import type { ReactElement } from 'react';
+import { useApi } from '../../data/api';
 import { DownloadButton } from '../../files/DownloadButton';
+import { useSession } from '../../session/useSession';
 import { menuFileText as text } from '../../text/menu-file';
+import { Page } from '../../ui/Page';
 import { MenuImport } from './MenuImport';
 
-export function MenuFilePage({ api, branchId }: { api: Api; branchId: string }): ReactElement {
+export function MenuFilePage(): ReactElement {
+  const api = useApi();
+  const branchId = useSession().branch.id;
   return (
-    <Stack>
-      <Group justify="space-between">
-        <Title order={1}>{text.title}</Title>
-        <DownloadButton label={text.export} fetchWorkbook={() => api.call('menu.export', { branchId })} />
-      </Group>
-      <MenuImport key={branchId} api={api} branchId={branchId} />
-    </Stack>
+    <Page
+      title={text.title}
+      actions={<DownloadButton label={text.export} fetchWorkbook={() => api.call('menu.export', { branchId })} />}
+    >
+      <MenuImport />
+    </Page>
   );
 }

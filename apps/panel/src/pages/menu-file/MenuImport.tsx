@@ -1,20 +1,16 @@
 import { newUuid } from '@garson/client';
-import type { Api, Input } from '@garson/contract';
+import type { Input } from '@garson/contract';
 import { LIMITS, Refusal } from '@garson/domain';
 import { Alert, Button, FileButton, Group, Loader, Stack, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { CircleAlert, CircleCheck, Upload } from 'lucide-react';
 import { type ReactElement, useRef } from 'react';
+import { useApi } from '../../data/api';
 import { readAsBase64 } from '../../files/base64-files';
 import { DownloadButton } from '../../files/DownloadButton';
+import { useSession } from '../../session/useSession';
 import { menuFileText as text } from '../../text/menu-file';
 import { ImportPreview } from './ImportPreview';
-
-interface Props {
-  api: Api;
-  branchId: string;
-  onImported?: () => void;
-}
 
 async function contentOf(file: File): Promise<string> {
   if (file.size > LIMITS.menuFileBytes) throw new Error(text.tooLarge(LIMITS.menuFileBytes / 1024 / 1024));
@@ -22,7 +18,9 @@ async function contentOf(file: File): Promise<string> {
 }
 
 /** From choosing a file to importing it. */
-export function MenuImport({ api, branchId, onImported }: Props): ReactElement {
+export function MenuImport({ onImported }: { onImported?: () => void }): ReactElement {
+  const api = useApi();
+  const branchId = useSession().branch.id;
   const forgetFile = useRef<() => void>(null);
   const reading = useMutation({
     // One clientId for each preview, so that pressing again after a lost answer cannot import twice.

@@ -1,9 +1,10 @@
 import type { PrintAgent } from '@garson/contract';
 import { Button, Modal, Text, TextInput } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
+import { useCommand } from '../../data/useCommand';
+import { useSession } from '../../session/useSession';
 import { printingText } from '../../text/printing';
-import { FormDialog } from './FormDialog';
-import { type Scope, useCommand } from './server';
+import { FormDialog } from '../../ui/FormDialog';
 import { TokenSteps } from './TokenSteps';
 
 const text = printingText.agents;
@@ -11,16 +12,16 @@ const text = printingText.agents;
 export type AgentTask = { kind: 'add' } | { kind: 'renew' | 'remove'; agent: PrintAgent };
 
 interface Props {
-  scope: Scope;
   task: AgentTask;
   agents: PrintAgent[];
   onClose(): void;
 }
 
-export function AgentDialog({ scope, task, agents, onClose }: Props): ReactElement {
-  const add = useCommand(scope, 'printAgents.create');
-  const renew = useCommand(scope, 'printAgents.renewToken');
-  const remove = useCommand(scope, 'printAgents.remove');
+export function AgentDialog({ task, agents, onClose }: Props): ReactElement {
+  const { branch } = useSession();
+  const add = useCommand('printAgents.create');
+  const renew = useCommand('printAgents.renewToken');
+  const remove = useCommand('printAgents.remove');
   const [name, setName] = useState(text.defaultName);
 
   const issued = add.data ?? renew.data;
@@ -43,11 +44,10 @@ export function AgentDialog({ scope, task, agents, onClose }: Props): ReactEleme
     );
   }
 
-  const { isPending, error } = { add, renew, remove }[task.kind];
-  const frame = { title: text[task.kind], submitLabel: text[task.kind], pending: isPending, error, onClose };
+  const frame = { title: text[task.kind], submitLabel: text[task.kind], commands: [add, renew, remove], onClose };
   if (task.kind === 'add') {
     return (
-      <FormDialog {...frame} onSubmit={() => add.mutate({ branchId: scope.branchId, name })}>
+      <FormDialog {...frame} onSubmit={() => add.mutate({ branchId: branch.id, name })}>
         <TextInput data-autofocus label={text.name} value={name} onChange={(event) => setName(event.target.value)} />
       </FormDialog>
     );

@@ -1,30 +1,26 @@
-import type { Printer, PrintJob } from '@garson/contract';
-import { Alert, Button, Group, Stack, Text } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
+import type { PrintJob } from '@garson/contract';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
+import { useCommand } from '../../data/useCommand';
+import { useRead } from '../../data/useRead';
 import { printingText } from '../../text/printing';
-import { Waiting } from '../reports/Waiting';
+import { Problem } from '../../ui/Problem';
+import { Waiting } from '../../ui/Waiting';
 import { Paper } from './Paper';
-import { type Scope, useCommand } from './server';
 
 const text = printingText.jobs;
 
 interface Props {
-  scope: Scope;
   job: PrintJob;
-  printer: Printer | undefined;
   onQueued(jobId: string): void;
 }
 
-export function JobPaper({ scope, job, printer, onQueued }: Props): ReactElement {
+export function JobPaper({ job, onQueued }: Props): ReactElement {
   const { id: jobId, status } = job;
-  const paper = useQuery({
-    queryKey: ['printJobs.paper', jobId, job.isCopy, printer?.columns, printer?.codePage],
-    queryFn: () => scope.api.call('printJobs.paper', { jobId }),
-  });
-  const retry = useCommand(scope, 'printJobs.retry');
-  const dismiss = useCommand(scope, 'printJobs.dismiss');
-  const reprint = useCommand(scope, 'printJobs.reprint');
+  const paper = useRead('printJobs.paper', { jobId });
+  const retry = useCommand('printJobs.retry');
+  const dismiss = useCommand('printJobs.dismiss');
+  const reprint = useCommand('printJobs.reprint');
   const error = retry.error ?? dismiss.error ?? reprint.error;
   if (job.kind === 'drawer') return <Text c="dimmed">{text.drawer}</Text>;
 
@@ -33,7 +29,7 @@ export function JobPaper({ scope, job, printer, onQueued }: Props): ReactElement
     <Stack>
       <Waiting query={paper} />
       {paper.data && <Paper {...paper.data} />}
-      {error && <Alert color="red">{error.message}</Alert>}
+      <Problem error={error} />
       <Group gap={8} justify="center">
         {status === 'failed' && (
           <Button loading={retry.isPending} onClick={() => retry.mutate({ jobId })}>

@@ -2,24 +2,25 @@ import type { PrintAgent, Printer } from '@garson/contract';
 import { parsePrinterAddress } from '@garson/domain';
 import { useForm } from '@mantine/form';
 import type { ReactElement } from 'react';
+import { useCommand } from '../../data/useCommand';
+import { useSession } from '../../session/useSession';
 import { printingText as text } from '../../text/printing';
-import { FormDialog } from './FormDialog';
+import { FormDialog } from '../../ui/FormDialog';
 import { PrinterInputs } from './PrinterInputs';
 import { blankFields, fieldsOf, fullAddress, NONE, type PrinterFields, settingsOf } from './printer-fields';
-import { type Scope, useCommand } from './server';
 
 interface Props {
-  scope: Scope;
   printer: Printer | undefined;
   agents: PrintAgent[];
   stations: { id: string; name: string }[];
   onClose(): void;
 }
 
-export function PrinterDialog({ scope, printer, agents, stations, onClose }: Props): ReactElement {
-  const create = useCommand(scope, 'printers.create');
-  const createPreview = useCommand(scope, 'printers.createPreview');
-  const update = useCommand(scope, 'printers.update');
+export function PrinterDialog({ printer, agents, stations, onClose }: Props): ReactElement {
+  const { branch } = useSession();
+  const create = useCommand('printers.create');
+  const createPreview = useCommand('printers.createPreview');
+  const update = useCommand('printers.update');
   const commands = [create, createPreview, update];
   const form = useForm<PrinterFields>({
     initialValues: printer ? fieldsOf(printer) : blankFields(agents[0]?.id),
@@ -38,15 +39,14 @@ export function PrinterDialog({ scope, printer, agents, stations, onClose }: Pro
     const done = { onSuccess: onClose };
     if (printer) update.mutate({ printerId: printer.id, ...settings, ...wiring }, done);
     else if (wiring) create.mutate({ ...settings, ...wiring }, done);
-    else createPreview.mutate({ branchId: scope.branchId, ...settings }, done);
+    else createPreview.mutate({ branchId: branch.id, ...settings }, done);
   }
 
   return (
     <FormDialog
       title={printer ? text.printers.edit : text.printers.add}
-      submitLabel={text.save}
-      pending={commands.some(({ isPending }) => isPending)}
-      error={commands.find(({ error }) => error)?.error ?? null}
+      commands={commands}
+      isDirty={form.isDirty()}
       onSubmit={form.onSubmit(save)}
       onClose={onClose}
     >

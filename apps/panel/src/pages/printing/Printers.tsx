@@ -1,20 +1,23 @@
 import type { PrintAgent, Printer } from '@garson/contract';
 import { cannotPrint, PRINTER_ADVICE, PRINTER_CONDITION_NAMES, printerCondition } from '@garson/domain';
-import { ActionIcon, Alert, Button, Group, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { Pencil, Plus, Trash2 } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
+import { useCommand } from '../../data/useCommand';
+import { useLive } from '../../data/useLive';
 import { Sheet } from '../../ledger/Ledger';
+import { useSession } from '../../session/useSession';
+import { commonText } from '../../text/common';
 import { printingText } from '../../text/printing';
-import { FormDialog } from './FormDialog';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { Problem } from '../../ui/Problem';
+import { Row, RowAction } from '../../ui/Row';
 import { PrinterDialog } from './PrinterDialog';
-import classes from './printing.module.css';
 import { StateWord } from './StateWord';
-import { type Scope, useBranchLive, useCommand } from './server';
 
 const text = printingText.printers;
 
 interface Props {
-  scope: Scope;
   agents: PrintAgent[];
   printers: Printer[];
   now: number;
@@ -28,16 +31,12 @@ function dutiesOf(printer: Printer, stations: { id: string; name: string }[]): s
   return [duties.join(', ') || text.idle, printer.address].filter(Boolean).join(' · ');
 }
 
-export function Printers({ scope, agents, printers, now, onQueued }: Props): ReactElement {
-  const stations = useBranchLive(scope, 'menu.get').data?.stations;
-  const test = useCommand(scope, 'printers.test');
-  const remove = useCommand(scope, 'printers.remove');
+export function Printers({ agents, printers, now, onQueued }: Props): ReactElement {
+  const { branch } = useSession();
+  const stations = useLive('menu.get', { branchId: branch.id }).data?.stations;
+  const test = useCommand('printers.test');
   const [editing, setEditing] = useState<{ printer?: Printer }>();
   const [removing, setRemoving] = useState<Printer>();
-  const stopRemoving = (): void => {
-    remove.reset();
-    setRemoving(undefined);
-  };
 
   return (
     <Sheet title={text.title}>
@@ -45,49 +44,34 @@ export function Printers({ scope, agents, printers, now, onQueued }: Props): Rea
         const { id: printerId, name } = printer;
         const condition = printerCondition(printer, now);
         return (
-          <div key={printerId} className={classes.row}>
-            <div className={classes.words}>
-              <Text fw={600}>{name}</Text>
-              <Text fz={13} c="dimmed">
+          <Row
+            key={printerId}
+            title={name}
+            detail={
+              <>
                 {dutiesOf(printer, stations ?? [])}
-              </Text>
-              <StateWord
-                isBad={cannotPrint(condition)}
-                word={PRINTER_CONDITION_NAMES[condition]}
-                detail={PRINTER_ADVICE[condition]}
-              />
-            </div>
-            <Group gap={8}>
-              <Button
-                variant="default"
-                aria-label={printingText.of(text.test, name)}
-                disabled={test.isPending}
-                onClick={() => test.mutate({ printerId }, { onSuccess: ({ jobId }) => onQueued(jobId) })}
-              >
-                {text.test}
-              </Button>
-              <ActionIcon
-                variant="default"
-                size={44}
-                aria-label={printingText.of(text.edit, name)}
-                onClick={() => setEditing({ printer })}
-              >
-                <Pencil size={20} />
-              </ActionIcon>
-              <ActionIcon
-                variant="default"
-                size={44}
-                aria-label={printingText.of(text.remove, name)}
-                onClick={() => setRemoving(printer)}
-              >
-                <Trash2 size={20} />
-              </ActionIcon>
-            </Group>
-          </div>
+                <StateWord
+                  isBad={cannotPrint(condition)}
+                  word={PRINTER_CONDITION_NAMES[condition]}
+                  detail={PRINTER_ADVICE[condition]}
+                />
+              </>
+            }
+          >
+            <Button
+              variant="default"
+              aria-label={commonText.of(text.test, name)}
+              disabled={test.isPending}
+              onClick={() => test.mutate({ printerId }, { onSuccess: ({ jobId }) => onQueued(jobId) })}
+            >
+              {text.test}
+            </Button>
+            <RowAction icon={Pencil} label={text.edit} of={name} onClick={() => setEditing({ printer })} />
+            <RowAction icon={Trash2} label={text.remove} of={name} onClick={() => setRemoving(printer)} />
+          </Row>
         );
       })}
-      <div className={classes.row}>
-        {printers.length === 0 && <Text className={classes.words}>{text.none}</Text>}
+      <Row detail={printers.length === 0 && text.none}>
         <Button
           variant={agents.length > 0 ? 'filled' : 'default'}
           leftSection={<Plus size={20} />}
@@ -95,11 +79,10 @@ export function Printers({ scope, agents, printers, now, onQueued }: Props): Rea
         >
           {text.add}
         </Button>
-      </div>
-      {test.error && <Alert color="red">{test.error.message}</Alert>}
+      </Row>
+      <Problem error={test.error} />
       {editing && stations && (
         <PrinterDialog
-          scope={scope}
           printer={editing.printer}
           agents={agents}
           stations={stations}
@@ -107,17 +90,13 @@ export function Printers({ scope, agents, printers, now, onQueued }: Props): Rea
         />
       )}
       {removing && (
-        <FormDialog
-          danger
+        <ConfirmDialog
           title={text.remove}
-          submitLabel={text.remove}
-          pending={remove.isPending}
-          error={remove.error}
-          onSubmit={() => remove.mutate({ printerId: removing.id }, { onSuccess: stopRemoving })}
-          onClose={stopRemoving}
-        >
-          <Text>{text.removeWarning(removing.name)}</Text>
-        </FormDialog>
+          warning={text.removeWarning(removing.name)}
+          command="printers.remove"
+          input={{ printerId: removing.id }}
+          onClose={() => setRemoving(undefined)}
+        />
       )}
     </Sheet>
   );

@@ -1,39 +1,35 @@
-import type { ConnectedApi } from '@garson/client';
-import type { Profile } from '@garson/contract';
 import { printProgress } from '@garson/domain';
-import { Alert, Center, Grid, Loader, Stack, Text, Title } from '@mantine/core';
+import { Grid } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
+import { useServerNow } from '../../data/api';
+import { useLive } from '../../data/useLive';
 import { Sheet } from '../../ledger/Ledger';
+import { useSession } from '../../session/useSession';
 import { printingText as text } from '../../text/printing';
+import { Page } from '../../ui/Page';
+import { Waiting } from '../../ui/Waiting';
 import { Agents } from './Agents';
 import { JobList } from './JobList';
 import { JobPaper } from './JobPaper';
 import { Printers } from './Printers';
-import { type Scope, useBranchLive, useServerNow } from './server';
 
-function BranchPrinting({ scope }: { scope: Scope }): ReactElement {
-  const setup = useBranchLive(scope, 'printers.list');
-  const history = useBranchLive(scope, 'printJobs.list');
-  const now = useServerNow(scope);
+function BranchPrinting(): ReactElement {
+  const { branch, business } = useSession();
+  const setup = useLive('printers.list', { branchId: branch.id });
+  const history = useLive('printJobs.list', { branchId: branch.id });
+  const now = useServerNow(2000);
   const [chosenId, setChosenId] = useState<string>();
 
-  const error = setup.error ?? history.error;
-  if (error) return <Alert color="red">{error.message}</Alert>;
-  if (!setup.data || !history.data) {
-    return (
-      <Center p={48} role="status" aria-label={text.loading}>
-        <Loader />
-      </Center>
-    );
-  }
+  if (!setup.data) return <Waiting query={setup} />;
+  if (!history.data) return <Waiting query={history} />;
 
   const { agents, printers } = setup.data;
   const jobs = history.data.jobs.map((job) => ({ ...job, ...printProgress(job, now) }));
   const shown = jobs.find(({ id }) => id === chosenId) ?? jobs.find(({ kind }) => kind !== 'drawer');
   return (
     <>
-      <Agents scope={scope} agents={agents} now={now} />
-      <Printers scope={scope} agents={agents} printers={printers} now={now} onQueued={setChosenId} />
+      <Agents agents={agents} now={now} />
+      <Printers agents={agents} printers={printers} now={now} onQueued={setChosenId} />
       {printers.length > 0 && (
         <Grid>
           <Grid.Col span={{ base: 12, md: shown ? 7 : 12 }}>
@@ -43,20 +39,14 @@ function BranchPrinting({ scope }: { scope: Scope }): ReactElement {
                 printers={printers}
                 shownId={shown?.id}
                 now={now}
-                utcOffsetMinutes={scope.utcOffsetMinutes}
+                utcOffsetMinutes={business.utcOffsetMinutes}
                 onShow={setChosenId}
               />
             </Sheet>
           </Grid.Col>
           {shown && (
             <Grid.Col span={{ base: 12, md: 5 }} mt={{ md: 25 }}>
-              <JobPaper
-                key={shown.id}
-                scope={scope}
-                job={shown}
-                printer={printers.find(({ id }) => id === shown.printerId)}
-                onQueued={setChosenId}
-              />
+              <JobPaper key={shown.id} job={shown} onQueued={setChosenId} />
             </Grid.Col>
           )}
         </Grid>
@@ -65,22 +55,10 @@ function BranchPrinting({ scope }: { scope: Scope }): ReactElement {
   );
 }
 
-export function PrintingPage({
-  api,
-  profile,
-  branchId,
-}: {
-  api: ConnectedApi;
-  profile: Profile;
-  branchId: string;
-}): ReactElement {
+export function PrintingPage(): ReactElement {
   return (
-    <Stack gap="lg">
-      <div>
-        <Title order={1}>{text.title}</Title>
-        <Text c="dimmed">{text.intro}</Text>
-      </div>
-      <BranchPrinting key={branchId} scope={{ api, branchId, utcOffsetMinutes: profile.business.utcOffsetMinutes }} />
-    </Stack>
+    <Page title={text.title} intro={text.intro}>
+      <BranchPrinting />
+    </Page>
   );
 }

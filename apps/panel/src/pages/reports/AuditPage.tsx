@@ -1,13 +1,17 @@
-import type { Api, Input, Profile } from '@garson/contract';
+import type { Input } from '@garson/contract';
 import { AUDIT_ACTION_NAMES, AUDIT_ACTIONS, CORRECTIONS } from '@garson/domain';
-import { Alert, Button, Checkbox, NativeSelect, SimpleGrid, Stack, Title } from '@mantine/core';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { Alert, Button, Checkbox, NativeSelect, SimpleGrid, Stack } from '@mantine/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { useApi } from '../../data/api';
+import { useRead } from '../../data/useRead';
+import { useSession } from '../../session/useSession';
 import { reportsText } from '../../text/reports';
+import { Page } from '../../ui/Page';
+import { Waiting } from '../../ui/Waiting';
 import { AuditList } from './AuditList';
 import { ScopeFields } from './ScopeFields';
 import { useScope } from './useScope';
-import { Waiting } from './Waiting';
 
 const text = reportsText.audit;
 
@@ -17,8 +21,10 @@ const ACTION_CHOICES = [
   ...AUDIT_ACTIONS.map((action) => ({ value: action, label: AUDIT_ACTION_NAMES[action], actions: [action] })),
 ];
 
-export function AuditPage({ api, profile, branchId }: { api: Api; profile: Profile; branchId: string }): ReactElement {
-  const fields = useScope(profile, branchId);
+export function AuditPage(): ReactElement {
+  const api = useApi();
+  const { business } = useSession();
+  const fields = useScope();
   const { scope } = fields;
   const [choice, setChoice] = useState('');
   const [userId, setUserId] = useState('');
@@ -26,7 +32,7 @@ export function AuditPage({ api, profile, branchId }: { api: Api; profile: Profi
   const actions = ACTION_CHOICES.find(({ value }) => value === choice)?.actions;
   const filter = { ...scope, actions, userId: userId || undefined, afterPrintOnly };
 
-  const people = useQuery({ queryKey: ['audit.people'], queryFn: () => api.call('audit.people', {}) });
+  const people = useRead('audit.people', {});
   const trail = useInfiniteQuery({
     queryKey: ['audit.list', filter],
     queryFn: ({ pageParam: after }: { pageParam: Input<'audit.list'>['after'] }) =>
@@ -37,8 +43,7 @@ export function AuditPage({ api, profile, branchId }: { api: Api; profile: Profi
   const entries = trail.data?.pages.flatMap((page) => page.entries);
 
   return (
-    <Stack gap={24}>
-      <Title order={1}>{text.title}</Title>
+    <Page title={text.title}>
       <Stack gap={12}>
         <SimpleGrid cols={{ base: 2, md: 3 }} spacing={12}>
           <ScopeFields {...fields} />
@@ -70,11 +75,7 @@ export function AuditPage({ api, profile, branchId }: { api: Api; profile: Profi
         </Alert>
       )}
       {entries && entries.length > 0 && (
-        <AuditList
-          entries={entries}
-          showsBranch={!scope.branchId}
-          utcOffsetMinutes={profile.business.utcOffsetMinutes}
-        />
+        <AuditList entries={entries} showsBranch={!scope.branchId} utcOffsetMinutes={business.utcOffsetMinutes} />
       )}
       <Waiting query={trail} />
       {trail.hasNextPage && (
@@ -82,6 +83,6 @@ export function AuditPage({ api, profile, branchId }: { api: Api; profile: Profi
           {reportsText.showMore}
         </Button>
       )}
-    </Stack>
+    </Page>
   );
 }

@@ -1,0 +1,58 @@
+import type { Permission } from '@garson/domain';
+import { ChartColumn, History, type LucideIcon, Printer, Settings, UtensilsCrossed } from 'lucide-react';
+import { type ComponentType, lazy } from 'react';
+import type { shellText } from '../text/shell';
+
+export interface PanelPage {
+  /** Under `/panel`. Addresses below it belong to the page too. */
+  path: string;
+  title: string;
+  group: keyof typeof shellText.groups;
+  icon: LucideIcon;
+  /** `manage` unless it says otherwise. */
+  permission?: Permission;
+  Page: ComponentType;
+}
+
+function page(load: () => Promise<ComponentType>): ComponentType {
+  return lazy(async () => ({ default: await load() }));
+}
+
+/** In the order of the navigation. The first is the home page. */
+export const PAGES: PanelPage[] = [
+  {
+    path: '/raporlar',
+    title: 'Raporlar',
+    group: 'sales',
+    icon: ChartColumn,
+    Page: page(async () => (await import('../pages/reports/ReportsPage')).ReportsPage),
+  },
+  {
+    path: '/islem-gecmisi',
+    title: 'İşlem geçmişi',
+    group: 'sales',
+    icon: History,
+    Page: page(async () => (await import('../pages/reports/AuditPage')).AuditPage),
+  },
+  {
+    path: '/menu',
+    title: 'Menü',
+    group: 'restaurant',
+    icon: UtensilsCrossed,
+    Page: page(async () => (await import('../pages/menu-file/MenuFilePage')).MenuFilePage),
+  },
+  {
+    path: '/yazicilar',
+    title: 'Yazıcılar',
+    group: 'restaurant',
+    icon: Printer,
+    Page: page(async () => (await import('../pages/printing/PrintingPage')).PrintingPage),
+  },
+  {
+    path: '/ayarlar',
+    title: 'Ayarlar',
+    group: 'business',
+    icon: Settings,
+    Page: page(async () => (await import('../pages/settings/SettingsPage')).SettingsPage),
+  },
+];

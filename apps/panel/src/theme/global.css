@@ -1,0 +1,48 @@
+body {
+  background: var(--desk);
+}
+
+.mantine-Button-root[data-size="md"] {
+  --button-height: 44px;
+}
+
+.mantine-Input-wrapper:not([data-error], :focus-within) {
+  --input-bd: var(--edge);
+}
+
+:root .mantine-Input-wrapper[data-variant="default"] {
+  --input-bg: var(--mantine-color-body);
+}
+
+.mantine-Input-wrapper[data-size="md"] {
+  --input-height: 44px;
+}
+
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked, :disabled) {
+  border-color: var(--edge);
+}
+
+.mantine-Checkbox-icon,
+.mantine-Radio-icon {
+  color: var(--on-tone);
+}
+
+.mantine-Modal-title {
+  font-size: 1.125rem;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+
+.mantine-Alert-message {
+  overflow-wrap: anywhere;
+}
+
+@media print {
+  body {
+    background: none;
+  }
+
+  [data-screen-only] {
+    display: none;
+  }
+}
