@@ -6,7 +6,7 @@ body {
   --button-height: 44px;
 }
 
-.mantine-Input-wrapper:not([data-error], :focus-within) {
+:root .mantine-Input-wrapper:not([data-error], :focus-within) {
   --input-bd: var(--edge);
 }
 

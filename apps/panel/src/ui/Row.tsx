@@ -18,7 +18,7 @@ export function Row({ leading, title, detail, children }: RowProps): ReactElemen
     <div className={classes.row}>
       {leading}
       {(title || detail) && (
-        <div className={classes.words}>
+        <div className={title ? classes.words : classes.sentence}>
           <Text component="div" fw={600}>
             {title}
           </Text>

@@ -27,6 +27,10 @@
   flex: 1 1 130px;
 }
 
+.sentence {
+  flex: 1 1 280px;
+}
+
 .rowAction:disabled {
   background: none;
 }
