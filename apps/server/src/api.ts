@@ -1,8 +1,9 @@
 import rateLimit from '@fastify/rate-limit';
-import type { Backend, Credentials } from '@garson/backend';
+import type { Backend } from '@garson/backend';
 import { type Operation, operations } from '@garson/contract';
 import { LIMITS, Refusal } from '@garson/domain';
-import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import type { FastifyInstance, RouteOptions } from 'fastify';
+import { credentialsOf, rateKey } from './callers';
 import type { HeavyQueries } from './heavy-queries';
 import { assertShallow } from './nesting';
 
@@ -10,26 +11,6 @@ export interface ApiOptions {
   backend: Backend;
   heavy: HeavyQueries | undefined;
   limitStaffRate: boolean;
-}
-
-function credentialsOf(request: FastifyRequest): Credentials {
-  return { token: /^Bearer (\S{1,200})$/i.exec(request.headers.authorization ?? '')?.[1], address: request.ip };
-}
-
-/** Everyone in a restaurant may share one address, so each token and each table has an allowance of its own. */
-function rateKey({ access }: Operation, request: FastifyRequest): string {
-  const { body } = request;
-  if (
-    access === 'guest' &&
-    typeof body === 'object' &&
-    body !== null &&
-    'tableToken' in body &&
-    typeof body.tableToken === 'string'
-  ) {
-    return `table ${body.tableToken.slice(0, 64)}`;
-  }
-  const { token } = credentialsOf(request);
-  return access !== 'public' && token ? `token ${token}` : `address ${request.ip}`;
 }
 
 /** `POST /api/<operation>` for every operation of the contract. */
@@ -52,8 +33,9 @@ export async function api(app: FastifyInstance, { backend, heavy, limitStaffRate
       method: 'POST',
       url,
       bodyLimit: operation.bodyLimit ?? LIMITS.bodyBytes,
-      // A large body is read only for someone who is signed in.
-      onRequest: operation.bodyLimit ? [(request) => backend.greet(credentialsOf(request).token ?? '')] : [],
+      // A large body is read, and the worker started, only for someone who may make the call.
+      onRequest:
+        operation.bodyLimit || operation.heavy ? [(request) => backend.screen(operation, credentialsOf(request))] : [],
       async handler(request, reply) {
         const allowance = limited ? await overLimit(request) : undefined;
         if (allowance && !allowance.isAllowed && allowance.isExceeded) {

@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { type Health, isStorageFault } from '@garson/backend';
 import { Refusal } from '@garson/domain';
 import type { FastifyError, FastifyInstance } from 'fastify';
@@ -18,6 +20,23 @@ export function refusalFor(error: Pick<FastifyError, 'statusCode'>): Refusal | u
   return statusCode < 500
     ? new Refusal('invalidInput', 'İstek okunamadı. Adres geçerli, gövde de JSON olmalı.')
     : undefined;
+}
+
+/** Answers bytes that never became a request: broken HTTP, oversized headers, or a request that stalled. */
+export function refuseBrokenHttp({ code }: { code: string }, socket: Socket): void {
+  // A timeout must not read as a refusal, which would tell a device that its order is settled for good.
+  if (socket.writable && code.startsWith('HPE_')) {
+    const refusal =
+      code === 'HPE_HEADER_OVERFLOW'
+        ? new Refusal('tooLarge', 'İsteğin başlıkları çok büyük.')
+        : new Refusal('invalidInput', 'İstek okunamadı.');
+    const body = JSON.stringify(refusal);
+    socket.write(
+      `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}\r\nconnection: close\r\n` +
+        `content-type: application/json; charset=utf-8\r\ncontent-length: ${Buffer.byteLength(body)}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
 }
 
 export function answerErrors(app: FastifyInstance, health: Health, onFault: (error: unknown) => void): void {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Backend } from '@garson/backend';
 import { type ClientMessage, clientMessage, type ServerMessage } from '@garson/contract';
 import { LIMITS, Refusal } from '@garson/domain';
@@ -5,7 +6,6 @@ import type { WebSocket } from 'ws';
 
 export const HEARTBEAT_MS = 3000;
 const MISSED_BEATS_ALLOWED = 5;
-const MESSAGES_PER_BEAT = LIMITS.subscriptionsPerSocket * 4;
 /** With this much unsent, a socket is slow: it gets only the latest result of each query. */
 const SLOW_BYTES = 64 * 1024;
 
@@ -23,6 +23,7 @@ function parse(data: string): ClientMessage {
 export class LiveSocket {
   private readonly socket: WebSocket;
   private readonly backend: Backend;
+  private readonly onSignedIn: (token: string) => void;
   private readonly subscriptions = new Map<SubscriptionId, () => void>();
   private readonly unsent = new Map<SubscriptionId, string>();
   private token: string | undefined;
@@ -30,16 +31,21 @@ export class LiveSocket {
   private queue = Promise.resolve();
   private missedBeats = 0;
   private messagesThisBeat = 0;
+  /** Only a device that reads what it is sent can echo this, so nothing piles up for one that does not. */
+  private challenge = randomUUID();
 
-  constructor(socket: WebSocket, backend: Backend) {
+  constructor(socket: WebSocket, backend: Backend, onSignedIn: (token: string) => void) {
     this.socket = socket;
     this.backend = backend;
-    socket.on('pong', () => {
+    this.onSignedIn = onSignedIn;
+    socket.on('pong', (echo) => {
+      if (!this.allowMessage() || String(echo) !== this.challenge) return;
       this.missedBeats = 0;
+      this.challenge = randomUUID();
     });
+    socket.on('ping', () => this.allowMessage());
     socket.on('message', (data) => {
-      if (++this.messagesThisBeat > MESSAGES_PER_BEAT) socket.close(1008, 'tooManyRequests');
-      else this.enqueue(() => this.receive(String(data)));
+      if (this.allowMessage()) this.enqueue(() => this.receive(String(data)));
     });
     socket.on('close', () => this.enqueue(async () => this.unsubscribeAll()));
     this.sendHeartbeat();
@@ -51,8 +57,21 @@ export class LiveSocket {
       this.socket.terminate();
       return;
     }
-    this.socket.ping();
+    this.socket.ping(this.challenge);
     this.sendHeartbeat();
+  }
+
+  private allowMessage(): boolean {
+    if (++this.messagesThisBeat > LIMITS.socketMessagesPerHeartbeat) {
+      this.socket.close(1008, 'tooManyRequests');
+      // Left alone, the closing handshake would go on reading the flood.
+      this.socket.terminate();
+    }
+    return this.isOpen;
+  }
+
+  private get isOpen(): boolean {
+    return this.socket.readyState === this.socket.OPEN;
   }
 
   private enqueue(work: () => Promise<void>): void {
@@ -64,6 +83,7 @@ export class LiveSocket {
   }
 
   private async receive(data: string): Promise<void> {
+    if (!this.isOpen) return;
     let message: ClientMessage | undefined;
     try {
       message = parse(data);
@@ -82,7 +102,9 @@ export class LiveSocket {
         // What was watched under another token is no longer this device's to see.
         if (this.token !== undefined && this.token !== message.token) this.unsubscribeAll();
         this.token = message.token;
-        return this.backend.greet(message.token);
+        await this.backend.greet(message.token);
+        if (this.isOpen) this.onSignedIn(message.token);
+        return;
       case 'unsubscribe':
         return this.unsubscribe(message.id);
       case 'subscribe':

@@ -1,11 +1,17 @@
 import websocket from '@fastify/websocket';
 import type { Backend } from '@garson/backend';
-import { LIMITS } from '@garson/domain';
+import { LIMITS, Refusal } from '@garson/domain';
 import type { FastifyInstance } from 'fastify';
+import { addressOf } from './callers';
 import { HEARTBEAT_MS, LiveSocket } from './live-socket';
+import { SocketCensus } from './socket-census';
 
 /** `GET /live` */
-export async function live(app: FastifyInstance, { backend }: { backend: Backend }): Promise<void> {
+export async function live(
+  app: FastifyInstance,
+  { backend, limitStaffRate }: { backend: Backend; limitStaffRate: boolean },
+): Promise<void> {
+  const census = new SocketCensus(limitStaffRate);
   const sockets = new Set<LiveSocket>();
   const heartbeat = setInterval(() => {
     for (const socket of sockets) socket.beat();
@@ -20,9 +26,20 @@ export async function live(app: FastifyInstance, { backend }: { backend: Backend
       this.websocketServer.close(() => done());
     },
   });
-  app.get('/live', { websocket: true }, (socket) => {
-    const connection = new LiveSocket(socket, backend);
-    sockets.add(connection);
-    socket.on('close', () => sockets.delete(connection));
+  app.route({
+    method: 'GET',
+    url: '/live',
+    handler() {
+      throw new Refusal('invalidInput', 'Bu adrese WebSocket ile bağlanılır.');
+    },
+    wsHandler(socket, request) {
+      census.countStranger(socket, addressOf(request));
+      const connection = new LiveSocket(socket, backend, (token) => census.countStaff(socket, token));
+      sockets.add(connection);
+      socket.on('close', () => {
+        sockets.delete(connection);
+        census.forget(socket);
+      });
+    },
   });
 }

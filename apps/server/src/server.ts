@@ -2,7 +2,7 @@ import { type Backend, Health } from '@garson/backend';
 import { LIMITS } from '@garson/domain';
 import Fastify, { type FastifyReply } from 'fastify';
 import { api } from './api';
-import { answerErrors, refusalFor, UNAVAILABLE } from './errors';
+import { answerErrors, refusalFor, refuseBrokenHttp, UNAVAILABLE } from './errors';
 import { HeavyQueries, type WorkerOptions } from './heavy-queries';
 import { live } from './live';
 import { openApiDocument } from './openapi';
@@ -45,11 +45,12 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     trustProxy,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    clientErrorHandler: refuseBrokenHttp,
     frameworkErrors: (error, _request, reply: FastifyReply) => reply.code(400).send(refusalFor(error)?.toJSON()),
   });
   answerErrors(app, health, env.onFault);
   app.register(api, { backend, heavy, limitStaffRate });
-  app.register(live, { backend });
+  app.register(live, { backend, limitStaffRate });
   if (webRoot) app.register(pages, { webRoot });
 
   let document: string | undefined;

@@ -1,6 +1,6 @@
 import { type Input, type Operation, type OperationName, operations, type Result } from '@garson/contract';
 import { MINUTE_MS, Refusal } from '@garson/domain';
-import { identifyStaff } from './core/callers';
+import { identify, identifyStaff } from './core/callers';
 import type { Credentials } from './core/context';
 import { Core } from './core/core';
 import type { Environment } from './core/environment';
@@ -42,6 +42,11 @@ export class Backend {
         return runOf(request)({ ...admitted?.context, core, credentials }, request.input);
       }
     }
+  }
+
+  /** Refuses a token that may not call the operation at all, whatever the input. */
+  async screen(operation: Operation, credentials: Credentials): Promise<void> {
+    await identify(this.core.database.db, operation, credentials, undefined);
   }
 
   /** Watches a live query. Resolves with the function that stops. */

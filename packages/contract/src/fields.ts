@@ -1,5 +1,6 @@
 import { formatAmount, kurus, LIMITS } from '@garson/domain';
 import { z } from 'zod';
+import { oneLine } from './one-line';
 
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'Geçersiz kimlik.');
 
@@ -29,17 +30,9 @@ export const amount = amountBetween(0, LIMITS.amount);
 export const positiveAmount = amountBetween(1, LIMITS.amount);
 export const price = amountBetween(0, LIMITS.price);
 
-/** One line of typed text. Line breaks and control characters become spaces: PostgreSQL cannot store them all. */
+/** One line of typed text. */
 export function text(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite((typed) =>
-      typed
-        .replace(/[\p{Cc}\p{Cs}]+/gu, ' ')
-        .normalize('NFC')
-        .trim(),
-    )
-    .max(maxLength, `En çok ${maxLength} karakter yazılabilir.`);
+  return z.string().overwrite(oneLine).max(maxLength, `En çok ${maxLength} karakter yazılabilir.`);
 }
 
 export const name = text(LIMITS.nameLength).min(1, 'Boş bırakılamaz.');

@@ -1,4 +1,5 @@
 import { formatAmount } from './amount-text';
+import { LIMITS } from './limits';
 import { equalParts, fraction, type Kurus, kurus, least, minus, share, sum, times, ZERO } from './money';
 import { Refusal } from './refusal';
 
@@ -62,6 +63,12 @@ export function assertCoversPaid({ total, paid }: Balance): void {
     'belowPaid',
     `Toplam (${formatAmount(total)}) ödenen tutarın (${formatAmount(paid)}) altına düşemez. Önce ödemeyi geri alın.`,
   );
+}
+
+/** With every order this small, the sums of bills and reports stay whole numbers that a double holds exactly. */
+export function assertOrderWithinLimit(lines: readonly Pick<ChargedLine, 'qty' | 'unitPrice'>[]): void {
+  if (lines.reduce((total, { qty, unitPrice }) => total + qty * unitPrice, 0) <= LIMITS.amount) return;
+  throw new Refusal('invalidInput', `Bir siparişin tutarı en çok ${formatAmount(kurus(LIMITS.amount))} olabilir.`);
 }
 
 export interface VatShare {

@@ -1,6 +1,6 @@
 /** Input past these is refused. Each is well above what a restaurant needs. */
 export const LIMITS = {
-  /** One payment, float or count, in kuruş: ₺100 million. */
+  /** One order, payment, float or count, in kuruş: ₺100 million. */
   amount: 10_000_000_000,
   /** One item or option, in kuruş: ₺1 million. */
   price: 100_000_000,
@@ -22,8 +22,15 @@ export const LIMITS = {
   bodyBytes: 256 * 1024,
   socketMessageBytes: 8 * 1024,
   subscriptionsPerSocket: 64,
+  socketMessagesPerHeartbeat: 256,
+  socketsPerToken: 50,
+  /** Sockets that nobody has signed in on, such as guests' phones: from one address, and in all. */
+  strangerSocketsPerAddress: 500,
+  strangerSockets: 5000,
+  /** Sign-ins from new devices that may wait for their password to be checked. */
+  waitingSignIns: 64,
   /** Levels of arrays and objects in a request. */
   nesting: 12,
-  /** For each token, table or, before signing in, address. */
+  /** For each token, table or, before signing in, device or address. */
   requestsPerTenSeconds: 500,
 } as const;

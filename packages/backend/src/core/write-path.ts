@@ -29,10 +29,13 @@ export async function runCommand(core: Core, request: Request): Promise<unknown>
   const { name, operation, handler, input, credentials } = request;
   const clientId = String(fieldOf(input, 'clientId'));
   const { run, approver } = await prepare(core, request);
+  // A revealed secret derives from the token, so a copy sent under another token would be handed a wrong one.
+  const boundTo = typeof handler !== 'function' && handler.reveal ? credentials.token : '';
+  const storable = JSON.stringify(input, (key, value) => (SECRET_FIELD.test(key) ? undefined : value));
   const command: Command = {
     ...request,
     clientId,
-    inputHash: hashToken(name + JSON.stringify(input, (key, value) => (SECRET_FIELD.test(key) ? undefined : value))),
+    inputHash: hashToken(name + storable + boundTo),
     setup: operation.setup ?? (!operation.branchFrom && operation.access !== 'guest' && operation.access !== 'agent'),
     approver,
     secret: () =>

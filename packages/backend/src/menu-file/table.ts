@@ -1,3 +1,5 @@
+import { oneLine } from '@garson/contract';
+
 /** A spreadsheet cell. CSV files hold only text; an empty cell is `null`. */
 export type Cell = string | number | boolean | Date | null;
 
@@ -13,11 +15,7 @@ const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 export function cellText(cell: Cell | undefined): string {
   if (cell === null || cell === undefined) return '';
   const text = cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell);
-  return text
-    .normalize('NFC')
-    .replace(INVISIBLE, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+  return oneLine(text.replace(INVISIBLE, '')).replace(/\s+/g, ' ');
 }
 
 /** Room for the most items allowed, with the headings and empty rows that people put between them. */

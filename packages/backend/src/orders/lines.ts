@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@garson/contract';
-import { coursesHeldByDefault, groupBy, priceLine, Refusal } from '@garson/domain';
+import { assertOrderWithinLimit, coursesHeldByDefault, groupBy, priceLine, Refusal } from '@garson/domain';
 import type { BranchReading, BranchWriting } from '../core/context';
 import { insertRows } from '../db/insert-rows';
 import type { Row, SoldLine } from '../db/schema';
@@ -20,6 +20,7 @@ export async function priceLines(
     const { name, vatRate, stationId } = item;
     sold.push({ itemId, name, vatRate, stationId, qty, note, course, ...priceLine(item, line, index) });
   }
+  assertOrderWithinLimit(sold);
   return sold;
 }
 
