@@ -4,9 +4,19 @@ export { createBusiness } from './business/create-business';
 export type { Credentials } from './core/context';
 export { type Environment, systemEnvironment } from './core/environment';
 export { reviveRefusal } from './core/write-path';
+export { copyToPostgres } from './db/copy-to-postgres';
 export type { Database } from './db/database';
 export { Health, isStorageFault } from './db/health';
-export { type DatabaseKind, FORMAT_VERSION, migrate, readInstallation, UnusableDatabase } from './db/migrate';
+export {
+  assertUsable,
+  type DatabaseKind,
+  FORMAT_VERSION,
+  type Installation,
+  migrate,
+  readInstallation,
+  UnusableDatabase,
+} from './db/migrate';
 export { type DatabaseSource, openDatabase } from './db/open';
 export { openPostgres } from './db/postgres';
 export { openSqlite } from './db/sqlite';
+export { resetPassword } from './users/reset-password';

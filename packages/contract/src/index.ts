@@ -1,8 +1,11 @@
 export type * from './api';
 export type { Access, Operation } from './define';
+export { oneLine } from './one-line';
 export { operations } from './operations';
+export type * from './operations/approvals';
 export type * from './operations/bills';
 export type * from './operations/floor';
+export type * from './operations/guest';
 export type * from './operations/kitchen';
 export type * from './operations/menu';
 export type * from './operations/menu-file';
@@ -11,4 +14,6 @@ export type * from './operations/printing';
 export type * from './operations/reports';
 export type * from './operations/session';
 export type * from './operations/shifts';
+export type * from './operations/table-codes';
+export type * from './operations/users';
 export * from './socket';

@@ -24,6 +24,7 @@ export const AUDIT_ACTION_NAMES = {
   menuChanged: 'Menü değişti',
   layoutChanged: 'Masa düzeni değişti',
   userChanged: 'Kullanıcı değişti',
+  deviceSignedOut: 'Cihazın oturumu kapatıldı',
   settingsChanged: 'Ayarlar değişti',
 } as const;
 

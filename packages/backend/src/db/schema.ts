@@ -10,6 +10,7 @@ import type {
   OrderStatus,
   PaymentKind,
   PaymentMethod,
+  RejectReason,
   RequestType,
   Role,
   VatShare,
@@ -99,6 +100,8 @@ export interface Schema extends PrintingSchema {
     createdAt: number;
     lastSeenAt: number;
     endedAt: number | null;
+    /** Such a session ends when the PIN changes, or its user becomes someone whom a PIN may not sign in. */
+    byPin: Generated<boolean>;
   };
   /** Guesses at passwords and PINs: when each key's allowance is whole again. */
   throttles: { key: string; restoredAt: number };
@@ -161,7 +164,7 @@ export interface Schema extends PrintingSchema {
     decidedAt: number | null;
     /** Who approved or rejected a guest's order. */
     decidedBy: string | null;
-    rejectReason: string | null;
+    rejectReason: RejectReason | null;
     /** What a guest asked for. It becomes order lines on approval. */
     requestedLines: JsonOrNull<SoldLine[]>;
   };

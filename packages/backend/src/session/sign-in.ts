@@ -24,11 +24,22 @@ function wrongCredentials(): Refusal {
   return new Refusal('wrongCredentials', 'Kullanıcı adı veya şifre hatalı');
 }
 
-/** Issues a token, provided that the password has not changed, nor the account closed, while it was being checked. */
+function noPinForManagers(): Refusal {
+  return new Refusal('forbidden', 'Müdürler ve işletme sahipleri PIN ile değil, şifreyle giriş yapar.');
+}
+
+/** The hashes that a user had when their secret was checked. `pinHash` is given if that secret was the PIN. */
+interface Proof {
+  id: string;
+  passwordHash: string;
+  pinHash?: string | null | undefined;
+}
+
+/** Issues a token, provided that the secret has not changed, nor the account closed, while it was being checked. */
 async function startSession(
   core: Core,
   business: Business,
-  { id: userId, passwordHash }: { id: string; passwordHash: string },
+  { id: userId, passwordHash, pinHash }: Proof,
   device: { deviceId: string; deviceName: string },
 ): Promise<SignedIn> {
   return core.database.write(async (db) => {
@@ -40,8 +51,10 @@ async function startSession(
       .where('passwordHash', '=', passwordHash)
       .executeTakeFirstOrThrow();
     const account = await findUser(db, business.id, userId);
-    if (!account || !numUpdatedRows) throw wrongCredentials();
+    const byPin = pinHash !== undefined;
+    if (!account || !numUpdatedRows || (byPin && pinHash !== account.pinHash)) throw wrongCredentials();
     if (!account.active) throw inactiveUser();
+    if (byPin && !signsInByPin(account.user.role)) throw noPinForManagers();
 
     const context = core.writing(db, business);
     const token = context.newToken();
@@ -54,6 +67,7 @@ async function startSession(
         userId,
         deviceId,
         deviceName,
+        byPin,
         createdAt: context.now,
         lastSeenAt: context.now,
       })
@@ -92,7 +106,9 @@ export const signIn: Run<'session.signIn'> = async ({ core, credentials }, input
     known ? input.deviceId : undefined,
     credentials.address ?? '',
   );
-  const matches = await throttled(core, allowances, () => core.secrets.matches(input.password, account?.passwordHash));
+  const check = (): Promise<boolean> =>
+    throttled(core, allowances, () => core.secrets.matches(input.password, account?.passwordHash));
+  const matches = await (known ? check() : core.secrets.forStranger(check));
   if (!account || !matches) throw wrongCredentials();
 
   return startSession(core, businessOf(account), account, {
@@ -109,13 +125,12 @@ export const switchUser: Run<'session.switchUser'> = async (
   const next = found(account?.active && account.user.branchIds.includes(branch.id) ? account : undefined, 'Kullanıcı');
 
   const byPin = password === undefined;
-  if (byPin && !signsInByPin(next.user.role)) {
-    throw new Refusal('forbidden', 'Müdürler ve işletme sahipleri PIN ile değil, şifreyle giriş yapar.');
-  }
+  if (byPin && !signsInByPin(next.user.role)) throw noPinForManagers();
   const matches = await throttled(core, guessesBetween(user.id, userId, byPin ? 'pin' : 'password'), () =>
     core.secrets.matches(password ?? pin ?? '', byPin ? next.pinHash : next.passwordHash),
   );
   // Not a 401: whoever holds the device now stays signed in.
   if (!matches) throw new Refusal('wrongPin', byPin ? 'PIN hatalı.' : 'Şifre hatalı.');
-  return startSession(core, business, { id: userId, passwordHash: next.passwordHash }, session);
+  const proof = { id: userId, passwordHash: next.passwordHash, pinHash: byPin ? next.pinHash : undefined };
+  return startSession(core, business, proof, session);
 };

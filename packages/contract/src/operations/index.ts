@@ -1,7 +1,10 @@
+import { approvals } from './approvals';
+import { backups } from './backups';
 import { bills } from './bills';
 import { branches } from './branches';
 import { corrections } from './corrections';
 import { floor } from './floor';
+import { guest } from './guest';
 import { items } from './items';
 import { kitchen } from './kitchen';
 import { menu } from './menu';
@@ -12,15 +15,21 @@ import { printing } from './printing';
 import { reports } from './reports';
 import { session } from './session';
 import { shifts } from './shifts';
+import { tableCodes } from './table-codes';
+import { users } from './users';
 
 /** Every operation of the system. Routes, the OpenAPI document, the `Api` type and the permission tests derive from it. */
 export const operations = {
   ...session,
+  ...users,
   ...branches,
   ...menu,
   ...items,
   ...floor,
   ...orders,
+  ...guest,
+  ...approvals,
+  ...tableCodes,
   ...kitchen,
   ...bills,
   ...corrections,
@@ -29,4 +38,5 @@ export const operations = {
   ...reports,
   ...printing,
   ...printAgent,
+  ...backups,
 };
