@@ -103,6 +103,14 @@ export async function addRestaurant(backend: Backend, blueprint: BusinessBluepri
     /** The waiter sends an order. */
     order: (label: string, ...wanted: LineByName[]) =>
       people.garson.call('orders.create', { tableId: table(label).id, lines: lines(...wanted) }),
+    /** A guest orders by QR. The `clientId` is what their browser follows it by. */
+    async guestOrder(label: string, ...wanted: LineByName[]) {
+      const clientId = randomUUID();
+      const input = { tableToken: table(label).token, lines: lines(...wanted), clientId };
+      return { ...(await nobody.call('guest.order', input)), clientId };
+    },
+    guestRequest: (label: string, type: Input<'guest.request'>['type']) =>
+      nobody.call('guest.request', { tableToken: table(label).token, type }),
     /** A table as the floor shows it now. */
     async onFloor(label: string) {
       const { areas } = await people.patron.call('floor.list', { branchId });
