@@ -1,10 +1,13 @@
+import { UnusableDatabase } from '@garson/backend';
 import { Refusal } from '@garson/domain';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { addBackupCommand } from './commands/backup';
 import { addBusinessCommand } from './commands/business';
 import { addMenuCommand } from './commands/menu';
+import { addMoveCommand } from './commands/move';
 import { addPrintAgentCommand } from './commands/print-agent';
+import { addRestoreCommand } from './commands/restore';
 import { addServeCommands } from './commands/serve';
 import { inTurkish } from './in-turkish';
 import { OperatorError } from './operator-error';
@@ -19,13 +22,15 @@ const program = inTurkish(new Command('garson-pos'))
 addServeCommands(program);
 addBusinessCommand(program);
 addBackupCommand(program);
+addRestoreCommand(program);
+addMoveCommand(program);
 addMenuCommand(program);
 addPrintAgentCommand(program);
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError || error instanceof Refusal)) throw error;
+  if (!(error instanceof OperatorError || error instanceof Refusal || error instanceof UnusableDatabase)) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

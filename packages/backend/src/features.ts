@@ -3,6 +3,7 @@ import { approvalHandlers } from './approvals/handlers';
 import { backupHandlers } from './backups/handlers';
 import { billHandlers } from './bills/handlers';
 import { branchHandlers } from './business/handlers';
+import { categoryHandlers } from './categories/handlers';
 import type { Handlers } from './core/context';
 import type { Core, Listener } from './core/core';
 import { forgetOldGuesses } from './core/throttle';
@@ -12,6 +13,7 @@ import { guestHandlers } from './guest/handlers';
 import { itemHandlers } from './items/handlers';
 import { kitchenHandlers } from './kitchen/handlers';
 import { menuHandlers } from './menu/handlers';
+import { menuCopyHandlers } from './menu-copy/handlers';
 import { menuFileHandlers } from './menu-file/handlers';
 import { orderHandlers } from './orders/handlers';
 import { printingHandlers, printOnEvent } from './printing/handlers';
@@ -34,7 +36,9 @@ export const HANDLERS: Handlers = {
   ...deviceHandlers,
   ...branchHandlers,
   ...menuHandlers,
+  ...categoryHandlers,
   ...itemHandlers,
+  ...menuCopyHandlers,
   ...floorHandlers,
   ...orderHandlers,
   ...guestHandlers,

@@ -19,4 +19,5 @@ export {
 export { type DatabaseSource, openDatabase } from './db/open';
 export { openPostgres } from './db/postgres';
 export { openSqlite } from './db/sqlite';
+export { readPhoto } from './photos/photos';
 export { resetPassword } from './users/reset-password';

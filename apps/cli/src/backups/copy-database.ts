@@ -1,40 +1,39 @@
-import { randomUUID } from 'node:crypto';
-import { closeSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
-import Database from 'better-sqlite3';
+import { rmSync, statfsSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { putInPlace, withFile } from '../data/sqlite-file';
+import { unfinishedPath } from './backup-files';
 
-const UNFINISHED_SUFFIX = '.unfinished';
+/** Left free after a copy, so that a backup is never what makes an order fail. */
+const SPARE_BYTES = 64 * 1024 * 1024;
+
+function failure(code: string, message: string): Error {
+  return Object.assign(new Error(message), { code });
+}
 
 /**
  * Copies one consistent moment of a database, while others go on writing to it. The copy gets its name only once it
  * has been checked and is on disk. This blocks its thread for as long as it takes.
  */
 export function copyDatabase(source: string, target: string): void {
-  const unfinished = `${target}.${randomUUID()}${UNFINISHED_SUFFIX}`;
+  const unfinished = unfinishedPath(target);
   try {
-    reading(source, (db) => db.prepare('VACUUM INTO ?').run(unfinished));
-    const verdict = reading(unfinished, (db) => db.pragma('quick_check(1)', { simple: true }));
-    if (verdict !== 'ok') throw new Error(String(verdict));
-    flush(unfinished);
-    renameSync(unfinished, target);
+    withFile(
+      source,
+      (db) => {
+        const bytes = db
+          .prepare('select page_count * page_size from pragma_page_count, pragma_page_size')
+          .pluck()
+          .get();
+        const { bavail, bsize } = statfsSync(dirname(target));
+        if (bavail * bsize < Number(bytes) + SPARE_BYTES) throw failure('ENOSPC', 'diskte yeterli boş yer yok');
+        db.prepare('VACUUM INTO ?').run(unfinished);
+      },
+      { readonly: true },
+    );
+    const verdict = withFile(unfinished, (db) => db.pragma('integrity_check(1)', { simple: true }));
+    if (verdict !== 'ok') throw failure('SQLITE_CORRUPT', String(verdict));
+    putInPlace(unfinished, target);
   } finally {
     rmSync(unfinished, { force: true });
-  }
-}
-
-function reading<T>(file: string, read: (db: Database.Database) => T): T {
-  const db = new Database(file, { readonly: true, fileMustExist: true });
-  try {
-    return read(db);
-  } finally {
-    db.close();
-  }
-}
-
-function flush(file: string): void {
-  const descriptor = openSync(file, 'r+');
-  try {
-    fsyncSync(descriptor);
-  } finally {
-    closeSync(descriptor);
   }
 }

@@ -1,32 +1,30 @@
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { Worker } from 'node:worker_threads';
-import { MINUTE_MS } from '@garson/domain';
-import { type DataFolder, ensureWritable } from '../data/data-folder';
-import { causeOf, OperatorError } from '../operator-error';
-import { type BackupReason, backupPath, listBackups } from './backup-files';
-import { expendable } from './thinning';
+import type { BackupFault, BackupReason } from '@garson/domain';
+import type { DataFolder } from '../data/data-folder';
+import { causeOf, codeOf, OperatorError } from '../operator-error';
+import { backupPath } from './backup-files';
 
-const HOUR_MS = 60 * MINUTE_MS;
+const FAULT_CODES: [BackupFault, RegExp][] = [
+  ['diskFull', /^(ENOSPC|EDQUOT|SQLITE_FULL)/],
+  ['damaged', /^SQLITE_(CORRUPT|NOTADB)/],
+  ['unwritable', /^(E[A-Z]+$|SQLITE_(CANTOPEN|IOERR|READONLY))/],
+];
+
+export function faultOf(error: unknown): BackupFault {
+  const code = codeOf(error instanceof OperatorError ? error.cause : error) ?? '';
+  return FAULT_CODES.find(([, codes]) => codes.test(code))?.[0] ?? 'unknown';
+}
 
 /** Copies the database on a thread of its own, and resolves with the copy's path. */
 export async function takeBackup(folder: DataFolder, reason: BackupReason): Promise<string> {
-  ensureWritable(folder.backups);
   const target = backupPath(folder.backups, Date.now(), reason);
-  const worker = new Worker(new URL('./backup-worker.js', import.meta.url), { argv: [folder.database, target] });
-  await once(worker, 'exit').catch((error: unknown) => {
-    throw new OperatorError(`Yedek alınamadı: ${causeOf(error)}`);
-  });
-  return target;
-}
-
-/** Takes a backup whenever the newest is an hour old, and thins the old ones out. */
-export function backUpHourly(folder: DataFolder, signal: AbortSignal, onFault: (error: unknown) => void): void {
-  async function backUpIfDue(): Promise<void> {
-    if (listBackups(folder.backups).some(({ takenAt }) => Math.abs(Date.now() - takenAt) < HOUR_MS)) return;
-    await takeBackup(folder, 'hourly');
-    for (const { path } of expendable(listBackups(folder.backups))) rmSync(path);
+  try {
+    mkdirSync(folder.backups, { recursive: true });
+    await once(new Worker(new URL('./backup-worker.js', import.meta.url), { argv: [folder.database, target] }), 'exit');
+    return target;
+  } catch (cause) {
+    throw new OperatorError(`${folder.backups} klasörüne yedek alınamadı: ${causeOf(cause)}`, { cause });
   }
-  const timer = setInterval(() => backUpIfDue().catch(onFault), 5 * MINUTE_MS);
-  signal.addEventListener('abort', () => clearInterval(timer));
 }

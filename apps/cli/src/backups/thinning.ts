@@ -12,7 +12,7 @@ const KEEP = [
   { periodMs: 30 * DAY_MS, periods: 6 },
 ];
 
-/** The hourly backups that may go. Those made by hand, or before an upgrade, stay until a person says so. */
+/** The hourly backups that may go. All others stay until a person says so. */
 export function expendable(newestFirst: readonly BackupFile[]): BackupFile[] {
   const hourly = newestFirst.filter(({ reason }) => reason === 'hourly');
   const kept = new Set(

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { type Command, InvalidArgumentError } from 'commander';
 import { dataOption } from '../data/data-folder';
 import { printTokenOption } from '../printing';
@@ -13,12 +14,24 @@ function parsePublicUrl(typed: string): string {
   throw new InvalidArgumentError('https://pos.example.com gibi tam bir adres yazın.');
 }
 
+function parseProxies(typed: string): string {
+  const isValid = (entry: string): boolean => {
+    const [address = '', bits, ...rest] = entry.trim().split('/');
+    const widest = isIP(address) === 4 ? 32 : 128;
+    const fits = bits === undefined || (/^[1-9]\d*$/.test(bits) && Number(bits) <= widest);
+    return isIP(address) !== 0 && fits && rest.length === 0;
+  };
+  if (typed.split(',').every(isValid)) return typed;
+  throw new InvalidArgumentError('10.0.0.5 ya da 10.0.0.0/24 gibi, virgülle ayrılmış adresler yazın.');
+}
+
 function withServerOptions(command: Command): Command {
   return command
     .option('--port <sayı>', 'dinlenecek port', parsePort, 3000)
     .addOption(dataOption())
     .option('--lan', 'yerel ağdaki cihazlara da açar ve adresi QR koduyla gösterir')
     .option('--public-url <adres>', 'cihazların sunucuya ulaştığı adres', parsePublicUrl)
+    .option('--trust-proxy <adresler>', 'başka bir makinedeki ters vekil sunucunun adresi', parseProxies)
     .addOption(printTokenOption('--print-agent <anahtar>', 'yazdırma programını da bu süreçte çalıştırır'));
 }
 

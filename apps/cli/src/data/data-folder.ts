@@ -1,4 +1,4 @@
-import { accessSync, constants, mkdirSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync, statSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { Option } from 'commander';
@@ -10,7 +10,10 @@ export interface DataFolder {
   path: string;
   database: string;
   backups: string;
+  /** Held by whoever serves or replaces the database. */
   lock: string;
+  /** Held by a restore, which asks the server to stand aside. */
+  restoreLock: string;
 }
 
 export function dataOption(): Option {
@@ -26,7 +29,25 @@ export function dataFolderOf(named: string | undefined, kind: DataKind = 'real')
     database: join(path, 'garson.sqlite'),
     backups: join(path, 'backups'),
     lock: join(path, 'server.lock'),
+    restoreLock: join(path, 'restore.lock'),
   };
+}
+
+/** For a command that writes files of its own beside the SQLite database. */
+export function sqliteFolderOf(named: string | undefined): DataFolder {
+  if (process.env.DATABASE_URL) {
+    throw new OperatorError(
+      'DATABASE_URL tanımlı, ama bu komut yalnız SQLite içindir. PostgreSQL için pg_dump ve pg_restore kullanın.',
+    );
+  }
+  return assertOwnFolder(dataFolderOf(named));
+}
+
+/** Files are private to whoever writes them, so the server's own user could not open what root left there. */
+export function assertOwnFolder(folder: DataFolder): DataFolder {
+  const owner = existsSync(folder.path) ? statSync(folder.path).uid : 0;
+  if (process.getuid?.() !== 0 || owner === 0) return folder;
+  throw new OperatorError(`${folder.path} başka bir kullanıcının. Komutu onunla çalıştırın: sudo -u '#${owner}' …`);
 }
 
 export function ensureWritable(folder: string): void {

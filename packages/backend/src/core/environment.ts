@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { BackupLog } from '@garson/domain';
 import { v7 } from 'uuid';
 
 /** Everything unpredictable that the backend uses, so that tests can supply it. */
@@ -10,6 +11,8 @@ export interface Environment {
   newToken(): string;
   /** Where guests and devices reach the server, with no closing slash. Known only once it listens. */
   publicUrl(): string;
+  /** Undefined where this process takes no backups. */
+  backupLog(): BackupLog | undefined;
   scryptCost: { N: number; p: number };
   /** A fault in background work, which has no caller to report to. */
   onFault(error: unknown): void;
@@ -21,6 +24,7 @@ export function systemEnvironment(overrides: Partial<Environment> = {}): Environ
     newId: () => v7(),
     newToken: () => randomBytes(24).toString('base64url'),
     publicUrl: () => 'http://localhost',
+    backupLog: () => undefined,
     // OWASP's setting for 16 MB of memory.
     scryptCost: { N: 2 ** 14, p: 5 },
     onFault: (error) => console.error(error),

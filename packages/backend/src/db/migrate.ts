@@ -22,6 +22,24 @@ export async function readInstallation(dialect: Database['dialect'], db: Db): Pr
   return rows.length > 0 ? db.selectFrom('installation').selectAll().executeTakeFirstOrThrow() : undefined;
 }
 
+export type Installation = Pick<Row<'installation'>, 'formatVersion' | 'kind'>;
+
+/** Refuses a database that a later release wrote, or that is of the other kind. */
+export function assertUsable(found: Installation, kind: DatabaseKind): void {
+  if (found.formatVersion > FORMAT_VERSION) {
+    throw new UnusableDatabase(
+      `Bu veritabanı Garson POS'un daha yeni bir sürümüyle yazılmış (biçim ${found.formatVersion}, bu sürüm ${FORMAT_VERSION}). Programı güncelleyin.`,
+    );
+  }
+  if (found.kind !== kind) {
+    throw new UnusableDatabase(
+      found.kind === 'demo'
+        ? 'Bu veritabanı demoya ait. Gerçek işletme için başka bir veri klasörü ya da veritabanı seçin.'
+        : 'Bu veritabanı gerçek bir işletmeye ait. Demo için başka bir veri klasörü ya da veritabanı seçin.',
+    );
+  }
+}
+
 /** Brings a database to today's format in one transaction. An empty one is marked with `kind`. */
 export async function migrate(database: Database, kind: DatabaseKind): Promise<void> {
   await database.write(async (db) => {
@@ -30,18 +48,7 @@ export async function migrate(database: Database, kind: DatabaseKind): Promise<v
       await sql`select pg_advisory_xact_lock(hashtext(current_schema()))`.execute(db);
 
     const found = await readInstallation(database.dialect, db);
-    if (found && found.formatVersion > FORMAT_VERSION) {
-      throw new UnusableDatabase(
-        `Bu veritabanı Garson POS'un daha yeni bir sürümüyle yazılmış (biçim ${found.formatVersion}, bu sürüm ${FORMAT_VERSION}). Programı güncelleyin.`,
-      );
-    }
-    if (found && found.kind !== kind) {
-      throw new UnusableDatabase(
-        found.kind === 'demo'
-          ? 'Bu veritabanı demoya ait. Gerçek işletme için başka bir veri klasörü ya da veritabanı seçin.'
-          : 'Bu veritabanı gerçek bir işletmeye ait. Demo için başka bir veri klasörü ya da veritabanı seçin.',
-      );
-    }
+    if (found) assertUsable(found, kind);
     if (found?.formatVersion === FORMAT_VERSION) return;
 
     for (const migration of MIGRATIONS.slice(found?.formatVersion ?? 0)) {

@@ -2,12 +2,14 @@ import { approvals } from './approvals';
 import { backups } from './backups';
 import { bills } from './bills';
 import { branches } from './branches';
+import { categories } from './categories';
 import { corrections } from './corrections';
 import { floor } from './floor';
 import { guest } from './guest';
 import { items } from './items';
 import { kitchen } from './kitchen';
 import { menu } from './menu';
+import { menuChanges } from './menu-changes';
 import { menuFile } from './menu-file';
 import { orders } from './orders';
 import { printAgent } from './print-agent';
@@ -24,7 +26,9 @@ export const operations = {
   ...users,
   ...branches,
   ...menu,
+  ...categories,
   ...items,
+  ...menuChanges,
   ...floor,
   ...orders,
   ...guest,
