@@ -1,3 +1,4 @@
+import { unitsOf } from './cart-line';
 import { type KitchenStatus, MINUTE_MS } from './kitchen';
 import { Refusal } from './refusal';
 import type { RequestType } from './service';
@@ -49,10 +50,6 @@ export type GuestStage = (typeof GUEST_STAGES)[number];
 export function stageOfSentOrder(tracked: readonly KitchenStatus[]): GuestStage {
   if (tracked.every((status) => status === 'new')) return 'accepted';
   return tracked.every((status) => status === 'ready') ? 'ready' : 'preparing';
-}
-
-export function unitsOf(lines: readonly { qty: number }[]): number {
-  return lines.reduce((units, { qty }) => units + qty, 0);
 }
 
 /** Refuses more than a table could mean to order at once. */

@@ -1,5 +1,5 @@
 import type { Menu } from '@garson/contract';
-import { formatAmount, LIMITS } from '@garson/domain';
+import { detailOf, formatAmount, LIMITS, lineKey, totalOf } from '@garson/domain';
 import Pause from 'lucide-react-native/icons/pause';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,17 +7,7 @@ import { useSession } from '../session/useSession';
 import { orderText } from '../text/order';
 import { Chip, makeStyles, Section, Stepper, size, space, Tap, Text, useToast } from '../ui';
 import { lineProblem } from './againstMenu';
-import {
-  addLines,
-  type CartLine,
-  coursesOf,
-  detailOf,
-  heldCourses,
-  holdCourse,
-  lineKey,
-  replaceLine,
-  totalOf,
-} from './cart';
+import { addLines, type CartLine, coursesOf, heldCourses, holdCourse, replaceLine } from './cart';
 import { type CartHandle, useCart } from './useCart';
 
 interface Props {

@@ -1,8 +1,9 @@
 import type { Kurus } from '@garson/domain';
+import { detailOf } from '@garson/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Amount, makeStyles, size, space, Tap, Text } from '../ui';
-import { type CartLine, detailOf } from './cart';
+import type { CartLine } from './cart';
 
 interface Props {
   line: Pick<CartLine, 'name' | 'qty' | 'options' | 'note'>;

@@ -1,12 +1,12 @@
 import type { Menu } from '@garson/contract';
-import { formatAmount, LIMITS } from '@garson/domain';
+import { formatAmount, LIMITS, totalOf } from '@garson/domain';
 import type { ReactElement } from 'react';
 import { useOutbox } from '../outbox/useOutbox';
 import { useSession } from '../session/useSession';
 import { orderText } from '../text/order';
 import { Button, useToast } from '../ui';
 import { lineProblem } from './againstMenu';
-import { type Cart, choicesOf, heldCourses, totalOf } from './cart';
+import { type Cart, choicesOf, heldCourses } from './cart';
 import { addressOf, type Spot } from './place';
 import { useCart, useCartHandle } from './useCart';
 

@@ -1,19 +1,11 @@
 import type { Menu } from '@garson/contract';
-import { priceLine, Refusal } from '@garson/domain';
-import { orderText } from '../text/order';
+import { lineRefusal } from '@garson/domain';
 import { type CartLine, choicesOf, lineOf } from './cart';
 
 /** Why the server would refuse this line now, or null. */
 export function lineProblem(line: CartLine, menu: Menu): string | null {
   const item = menu.items.find(({ id }) => id === line.itemId);
-  if (!item) return orderText.cart.offMenu(line.name);
-  try {
-    priceLine(item, { optionIds: choicesOf(line).optionIds, shownPrice: line.unitPrice }, 0);
-    return null;
-  } catch (error) {
-    if (error instanceof Refusal) return error.message;
-    throw error;
-  }
+  return lineRefusal(line, item)?.message ?? null;
 }
 
 /** Earlier lines once more, at today's prices and to be cooked now, with the names of those that cannot be had. */

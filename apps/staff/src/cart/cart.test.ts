@@ -1,6 +1,6 @@
-import { LIMITS } from '@garson/domain';
+import { LIMITS, totalOf } from '@garson/domain';
 import { lineProblem, repeatLines } from './againstMenu';
-import { addLines, emptyCart, heldCourses, holdCourse, lineOf, PLAIN, replaceLine, totalOf } from './cart';
+import { addLines, emptyCart, heldCourses, holdCourse, lineOf, PLAIN, replaceLine } from './cart';
 import { addressOf, findSpot, placeOfOrder } from './place';
 
 const half = { id: 'half', name: 'Yarım', priceDelta: -4_000 };

@@ -1,13 +1,12 @@
 import type { MenuItem } from '@garson/contract';
 import {
-  chosenOptions,
+  type ChosenLine,
+  chooseLine,
   coursesHeldByDefault,
-  type Kurus,
   LIMITS,
-  type Option,
-  sum,
-  times,
-  unitPriceOf,
+  lineKey,
+  mergeLines,
+  optionIdsOf,
 } from '@garson/domain';
 import type { Place } from './place';
 
@@ -19,14 +18,7 @@ export interface Choices {
   course: number;
 }
 
-/** It keeps the name and price that the waiter saw, so that a later change to the menu is noticed. */
-export interface CartLine {
-  itemId: string;
-  name: string;
-  options: Option[];
-  unitPrice: Kurus;
-  qty: number;
-  note: string;
+export interface CartLine extends ChosenLine {
   course: number;
 }
 
@@ -47,29 +39,16 @@ export function emptyCart(clientId: string, place: Place): Cart {
   return { clientId, place, lines: [], holds: {} };
 }
 
-export function lineOf(item: MenuItem, { optionIds, qty, note, course }: Choices): CartLine {
-  const options = chosenOptions(item, optionIds);
-  const unitPrice = unitPriceOf(item, options);
-  return { itemId: item.id, name: item.name, options, unitPrice, qty, note: note.trim(), course };
+export function lineOf(item: MenuItem, choices: Choices): CartLine {
+  return { ...chooseLine(item, choices), course: choices.course };
 }
 
-export function choicesOf({ options, qty, note, course }: CartLine): Choices {
-  return { optionIds: options.map(({ id }) => id), qty, note, course };
-}
-
-/** Lines with one key differ only in quantity, and a cart holds them as one. */
-export function lineKey(line: CartLine): string {
-  return JSON.stringify([line.itemId, line.options.map(({ id }) => id), line.unitPrice, line.note, line.course]);
+export function choicesOf(line: CartLine): Choices {
+  return { optionIds: optionIdsOf(line), qty: line.qty, note: line.note, course: line.course };
 }
 
 function withLines(cart: Cart, lines: readonly CartLine[]): Cart {
-  const merged = new Map<string, CartLine>();
-  for (const line of lines) {
-    const key = lineKey(line);
-    const same = merged.get(key);
-    merged.set(key, same ? { ...same, qty: Math.min(same.qty + line.qty, LIMITS.qty) } : line);
-  }
-  return { ...cart, lines: [...merged.values()].filter(({ qty }) => qty > 0) };
+  return { ...cart, lines: mergeLines(lines, LIMITS.qty) };
 }
 
 export function addLines(cart: Cart, lines: readonly CartLine[]): Cart {
@@ -99,17 +78,4 @@ export function heldCourses(
   const courses = coursesOf(lines);
   const byDefault = coursesHeldByDefault(courses, holdLaterCourses);
   return courses.filter((course) => holds[course] ?? byDefault.includes(course));
-}
-
-export function totalOf(lines: readonly CartLine[]): Kurus {
-  return sum(lines.map(({ unitPrice, qty }) => times(unitPrice, qty)));
-}
-
-export function unitsOf(lines: readonly { qty: number }[]): number {
-  return lines.reduce((units, { qty }) => units + qty, 0);
-}
-
-/** A line's options and note, as one phrase. */
-export function detailOf({ options, note }: Pick<CartLine, 'options' | 'note'>): string {
-  return [...options.map(({ name }) => name), note && `“${note}”`].filter(Boolean).join(', ');
 }

@@ -1,10 +1,11 @@
+import { unitsOf } from '@garson/domain';
 import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useDevice } from '../device/deviceContext';
 import { useAppSelector } from '../device/store';
 import { useSession } from '../session/useSession';
 import { selectStored } from '../storage/storedSlice';
-import { type Cart, emptyCart, unitsOf } from './cart';
+import { type Cart, emptyCart } from './cart';
 import { type Place, placeKey } from './place';
 
 /** The way to one stored cart. It does not change as the cart does. */

@@ -1,7 +1,6 @@
 import type { BillLine } from '@garson/contract';
-import { formatAmount, worthOf } from '@garson/domain';
+import { detailOf, formatAmount, worthOf } from '@garson/domain';
 import { type ReactElement, useState } from 'react';
-import { detailOf } from '../cart/cart';
 import { Row, Stepper } from '../ui';
 
 interface Units {

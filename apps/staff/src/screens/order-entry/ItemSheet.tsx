@@ -1,16 +1,7 @@
 import type { MenuItem } from '@garson/contract';
-import { choiceProblem, formatAmount, LIMITS } from '@garson/domain';
+import { choiceProblem, formatAmount, LIMITS, totalOf } from '@garson/domain';
 import { type ReactElement, useState } from 'react';
-import {
-  addLines,
-  type CartLine,
-  type Choices,
-  heldCourses,
-  holdCourse,
-  lineOf,
-  replaceLine,
-  totalOf,
-} from '../../cart/cart';
+import { addLines, type CartLine, type Choices, heldCourses, holdCourse, lineOf, replaceLine } from '../../cart/cart';
 import { type CartHandle, useCart } from '../../cart/useCart';
 import { useSession } from '../../session/useSession';
 import { commonText } from '../../text/common';

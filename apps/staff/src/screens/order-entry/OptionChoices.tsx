@@ -1,8 +1,7 @@
-import { choiceProblem, formatAmount, type Option, type OptionGroup } from '@garson/domain';
+import { choiceProblem, formatAmount, type Option, type OptionGroup, toggleOption } from '@garson/domain';
 import type { ReactElement } from 'react';
 import { orderText } from '../../text/order';
 import { Chip, Stack, Text } from '../../ui';
-import { toggleOption } from './choices';
 
 interface Props {
   group: OptionGroup;

@@ -1,9 +1,10 @@
+import { lineKey, totalOf } from '@garson/domain';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { addLines, type Cart, emptyCart, lineKey, totalOf } from '../../cart/cart';
+import { addLines, type Cart, emptyCart } from '../../cart/cart';
 import { LineRow } from '../../cart/LineRow';
 import type { Place } from '../../cart/place';
 import { useCart, useCartHandle } from '../../cart/useCart';

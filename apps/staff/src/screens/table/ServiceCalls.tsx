@@ -1,8 +1,9 @@
 import type { Visit } from '@garson/contract';
+import { unitsOf } from '@garson/domain';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
-import { coursesOf, unitsOf } from '../../cart/cart';
+import { coursesOf } from '../../cart/cart';
 import { useOnline } from '../../data/useOnline';
 import { floorText } from '../../text/floor';
 import { tableText } from '../../text/table';

@@ -1,8 +1,8 @@
 import type { BillLine } from '@garson/contract';
+import { detailOf } from '@garson/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
-import { detailOf } from '../../../cart/cart';
 import { billText as text } from '../../../text/bill';
 import { Row, Sheet } from '../../../ui';
 import type { BillSheet } from './billSheet';

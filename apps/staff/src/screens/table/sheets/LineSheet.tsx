@@ -1,10 +1,10 @@
 import type { Visit, VisitLine } from '@garson/contract';
+import { detailOf } from '@garson/domain';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ban from 'lucide-react-native/icons/ban';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { detailOf } from '../../../cart/cart';
 import { useOfflineReason } from '../../../data/useOfflineReason';
 import { billText } from '../../../text/bill';
 import { tableText } from '../../../text/table';

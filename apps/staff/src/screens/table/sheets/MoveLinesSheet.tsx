@@ -1,6 +1,6 @@
 import type { FloorTable, Visit } from '@garson/contract';
+import { detailOf, unitsOf } from '@garson/domain';
 import { type ReactElement, useState } from 'react';
-import { detailOf, unitsOf } from '../../../cart/cart';
 import { useCommand } from '../../../data/useCommand';
 import { tableText } from '../../../text/table';
 import { Button, Row, Sheet, Stepper, useToast } from '../../../ui';
