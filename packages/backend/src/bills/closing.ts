@@ -1,6 +1,7 @@
 import type { Bill } from '@garson/contract';
 import { formatTime, Refusal, sum, ZERO } from '@garson/domain';
 import type { StaffWriting } from '../core/context';
+import { redirectFood } from '../visits/food';
 import { endIfSettled } from '../visits/leaving';
 import { followVisit, insertVisit } from '../visits/visit';
 
@@ -69,7 +70,11 @@ async function visitToReopenIn(context: StaffWriting, bill: Bill): Promise<strin
       .where('tables.id', '=', visit.tableId)
       .where((eb) => eb('visits.id', 'is not', null).or('archivedAt', 'is not', null))
       .executeTakeFirst());
-  if (unavailable) return insertVisit(context, { name: `${visit.label} (önceki)`, waiterId: visit.waiterId });
+  if (unavailable) {
+    const visitId = await insertVisit(context, { name: `${visit.label} (önceki)`, waiterId: visit.waiterId });
+    await redirectFood(context, bill.lines, visitId);
+    return visitId;
+  }
 
   await db.updateTable('visits').set({ closedAt: null }).where('id', '=', visit.id).execute();
   return visit.id;

@@ -74,12 +74,13 @@ export const billHandlers = {
     return { bill };
   },
 
-  async 'bills.split'(context, { billId, parts = 0, lines }) {
+  async 'bills.split'(context, { billId, parts = 0, of, lines }) {
     const bill = await loadOpenBill(context, billId);
     if (lines) return splitOff(context, bill, lines);
-    if (bill.total < parts)
-      throw new Refusal('invalidSplit', `${formatAmount(bill.total)} ${parts} parçaya bölünemez.`);
-    return planParts(context, bill, equalParts(bill.total, parts));
+    if (bill[of] < parts) throw new Refusal('invalidSplit', `${formatAmount(bill[of])} ${parts} parçaya bölünemez.`);
+    // What is paid stands as a part of its own, so that the parts still add up to the total.
+    const settled = of === 'remaining' && bill.paid > 0 ? [bill.paid] : [];
+    return planParts(context, bill, [...settled, ...equalParts(bill[of], parts)]);
   },
 
   'bills.cancelSplit': async (context, { billId }) => planParts(context, await loadOpenBill(context, billId), []),

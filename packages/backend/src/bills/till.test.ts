@@ -41,6 +41,15 @@ test('₺2,99 in three is 1,01, 0,99 and 0,99, and unpaid parts follow the total
   expect((await billOf(r, 'Çay')).parts).toEqual([1_01, 10_99, 10_99]);
 });
 
+test('with ₺50,00 of ₺200,00 paid, the total splits into two of ₺100,00 and the remainder into two of ₺75,00', async () => {
+  const r = await restaurant();
+  const billId = (await billOf(r, 'Adana')).id;
+  await card(r, billId, 50_00);
+  const partsOf = async (of) => (await r.kasiyer.call('bills.split', { billId, parts: 2, of })).bill.parts;
+  expect(await partsOf(undefined)).toEqual([100_00, 100_00]);
+  expect(await partsOf('remaining')).toEqual([50_00, 75_00, 75_00]);
+});
+
 test('voiding 2 of 4 Pilav leaves ₺120,00', async () => {
   const r = await restaurant();
   const { id: billId, lines } = await billOf(r, { item: 'Pilav', qty: 4 });

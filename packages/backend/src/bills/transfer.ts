@@ -1,6 +1,7 @@
 import type { Bill, BillLine } from '@garson/contract';
 import { assertCoversPaid, discountsAfterMove, type Kurus, sum } from '@garson/domain';
 import type { BranchWriting } from '../core/context';
+import { redirectFood } from '../visits/food';
 import { absorb } from '../visits/leaving';
 import { followVisit, openBillIdsOf } from '../visits/visit';
 import { loadBill } from './bill';
@@ -14,6 +15,22 @@ async function shareDiscounts({ db }: BranchWriting, source: Bill, target: Bill,
     .set({ ...discounts.target, printedAt: target.printedAt ?? source.printedAt })
     .where('id', '=', target.id)
     .execute();
+}
+
+async function sendFoodAlong(
+  context: BranchWriting,
+  source: Bill,
+  target: Bill,
+  lines: readonly BillLine[],
+): Promise<void> {
+  if (source.visitId === target.visitId) return;
+  const orderLineIds = await redirectFood(context, lines, target.visitId);
+  await context.announce({
+    type: 'linesMoved',
+    orderLineIds,
+    fromLabel: source.tableLabel,
+    toLabel: target.tableLabel,
+  });
 }
 
 /** Moves separated lines to another open bill. The two bills' combined total stays as it was. */
@@ -34,6 +51,7 @@ export async function transferLines(
     .execute();
   await shareDiscounts(context, source, target, sum(lines.map(({ total }) => total)));
   assertCoversPaid(await loadBill(context, source.id));
+  await sendFoodAlong(context, source, target, lines);
 }
 
 /** Moves a bill's lines and payments to another. If it was its party's last, the party joins the other's. */
@@ -48,6 +66,7 @@ export async function mergeBills(context: BranchWriting, source: Bill, target: B
     .where('id', '=', source.id)
     .execute();
 
-  if ((await openBillIdsOf(context, source.visitId)).length > 0) return;
+  if ((await openBillIdsOf(context, source.visitId)).length > 0)
+    return sendFoodAlong(context, source, target, source.lines);
   await absorb(context, await followVisit(context, source.visitId), await followVisit(context, target.visitId));
 }

@@ -1,4 +1,4 @@
-import type { Bill, BillLine, ParsedInput } from '@garson/contract';
+import type { Bill, ParsedInput } from '@garson/contract';
 import { Refusal, sum } from '@garson/domain';
 import { loadBill } from '../bills/bill';
 import { mergeBills, transferLines } from '../bills/transfer';
@@ -59,11 +59,12 @@ export const moveTable: Run<'tables.move'> = async (context, input) => {
 export const joinTables: Run<'tables.join'> = async (context, input) => {
   const { visit, to } = await loadPartyAndTable(context, input);
   if (!to.visitId) throw new Refusal('tableFree', `${to.label} boş. Masayı oraya taşıyabilirsiniz.`);
-  const [source, ...others] = await loadOpenBills(context, visit.id);
-  const [target] = await loadOpenBills(context, to.visitId);
+  const [sourceId] = await openBillIdsOf(context, visit.id);
+  const [targetId] = await openBillIdsOf(context, to.visitId);
 
-  await mergeBills(context, found(source, 'Adisyon'), found(target, 'Adisyon'));
-  if (others.length > 0) await absorb(context, visit, await followVisit(context, to.visitId));
+  await absorb(context, visit, await followVisit(context, to.visitId));
+  const source = await loadBill(context, found(sourceId, 'Adisyon'));
+  await mergeBills(context, source, await loadBill(context, found(targetId, 'Adisyon')));
   await audit(context, { action: 'tablesJoined', detail: `${visit.label} → ${to.label}` });
   return { visitId: to.visitId };
 };
@@ -79,16 +80,13 @@ export const moveLines: Run<'tables.moveLines'> = async (context, { visitId, toT
   );
 
   const seat = await seatAt(context, to, visit.waiterId);
-  const orderLineIds: string[] = [];
   for (const source of bills) {
     const own = chosen.filter((line) => source.lines.some(({ id }) => id === line.id));
     if (own.length === 0) continue;
-    const separated = await separateUnits(context, source, own);
-    for (const line of separated) orderLineIds.push(await redirect(context, line, seat.visitId));
     const target = await loadBill(context, seat.billId);
     await (isWholeBill(source, own)
       ? mergeBills(context, source, target)
-      : transferLines(context, source, target, separated));
+      : transferLines(context, source, target, await separateUnits(context, source, own)));
   }
 
   const amount = sum(chosen.map(({ total }) => total));
@@ -97,27 +95,5 @@ export const moveLines: Run<'tables.moveLines'> = async (context, { visitId, toT
     amount,
     detail: `${visit.label} → ${to.label}: ${describeUnits(chosen)}`,
   });
-  await context.announce({ type: 'linesMoved', orderLineIds, fromLabel: visit.label, toLabel: to.label });
   return seat;
 };
-
-/** Sends a bill line's food to another party. Part of a quantity becomes a line of its own on the same card. */
-async function redirect(context: StaffWriting, { id, orderLineId, qty }: BillLine, visitId: string): Promise<string> {
-  const { db } = context;
-  const line = await db.selectFrom('orderLines').selectAll().where('id', '=', orderLineId).executeTakeFirstOrThrow();
-  const whole = line.qty === qty;
-  await db
-    .updateTable('orderLines')
-    .set(whole ? { visitId } : { qty: line.qty - qty })
-    .where('id', '=', orderLineId)
-    .execute();
-  if (whole) return orderLineId;
-
-  const partId = context.newId();
-  await db
-    .insertInto('orderLines')
-    .values({ ...line, id: partId, visitId, qty, voidedQty: 0, voidSeenQty: 0, options: JSON.stringify(line.options) })
-    .execute();
-  await db.updateTable('billLines').set({ orderLineId: partId }).where('id', '=', id).execute();
-  return partId;
-}

@@ -67,18 +67,13 @@ export async function endIfSettled(
   if (visit.tableId) await leaveTable(context, visit.tableId, null);
 }
 
-/** Makes one party of two. Whatever was the first's, open bills and food on its way included, is now the second's. */
+/** Makes one party of two. Whatever was the first's, bills and food on its way included, is now the second's. */
 export async function absorb(context: BranchWriting, source: Visit, target: Visit): Promise<void> {
   const { db, now } = context;
   const orderLineIds = await kitchenLineIdsOf(context, source.id);
   const guests = (source.guestCount ?? 0) + (target.guestCount ?? 0);
 
-  await db
-    .updateTable('bills')
-    .set({ visitId: target.id })
-    .where('visitId', '=', source.id)
-    .where('closedAt', 'is', null)
-    .execute();
+  await db.updateTable('bills').set({ visitId: target.id }).where('visitId', '=', source.id).execute();
   await db.updateTable('orderLines').set({ visitId: target.id }).where('visitId', '=', source.id).execute();
   await db.updateTable('visits').set({ closedAt: now, mergedInto: target.id }).where('id', '=', source.id).execute();
   await db

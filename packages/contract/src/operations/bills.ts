@@ -168,6 +168,8 @@ export const bills = {
       .object({
         billId: id,
         parts: z.int(PARTS_RANGE).min(2, PARTS_RANGE).max(LIMITS.splitParts, PARTS_RANGE).optional(),
+        /** With `remaining`, what is already paid is listed first, as one more part. */
+        of: z.enum(['total', 'remaining']).default('total'),
         lines: lineUnits.optional(),
       })
       .refine(
