@@ -2,7 +2,9 @@ import { expireUnansweredOrders } from './approvals/expiry';
 import { approvalHandlers } from './approvals/handlers';
 import { backupHandlers } from './backups/handlers';
 import { billHandlers } from './bills/handlers';
-import { branchHandlers } from './business/handlers';
+import { branchHandlers } from './business/branches';
+import { firstRunHandlers } from './business/first-run';
+import { settingsHandlers } from './business/settings';
 import { categoryHandlers } from './categories/handlers';
 import type { Handlers } from './core/context';
 import type { Core, Listener } from './core/core';
@@ -16,11 +18,15 @@ import { menuHandlers } from './menu/handlers';
 import { menuCopyHandlers } from './menu-copy/handlers';
 import { menuFileHandlers } from './menu-file/handlers';
 import { orderHandlers } from './orders/handlers';
+import { areaHandlers } from './premises/areas';
+import { stationHandlers } from './premises/stations';
+import { tableHandlers } from './premises/tables';
 import { printingHandlers, printOnEvent } from './printing/handlers';
 import { forgetOldPrintJobs } from './printing/queue';
 import { reportHandlers } from './reports/handlers';
 import { sealFinishedDays } from './reports/sealed-days';
 import { requestHandlers } from './requests/handlers';
+import { sampleMenuHandlers } from './sample-menu/handlers';
 import { sessionHandlers } from './session/handlers';
 import { shiftHandlers } from './shifts/handlers';
 import { tableCodeHandlers } from './table-codes/handlers';
@@ -34,7 +40,13 @@ export const HANDLERS: Handlers = {
   ...userHandlers,
   ...ownAccountHandlers,
   ...deviceHandlers,
+  ...firstRunHandlers,
   ...branchHandlers,
+  ...settingsHandlers,
+  ...areaHandlers,
+  ...tableHandlers,
+  ...stationHandlers,
+  ...sampleMenuHandlers,
   ...menuHandlers,
   ...categoryHandlers,
   ...itemHandlers,

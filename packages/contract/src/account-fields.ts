@@ -1,4 +1,4 @@
-import { passwordProblem, pinProblem, usernameProblem } from '@garson/domain';
+import { businessCodeProblem, passwordProblem, pinProblem, usernameProblem } from '@garson/domain';
 import { z } from 'zod';
 
 /** The rule is the domain's, so that a form can show the same sentence before anything is sent. */
@@ -9,6 +9,7 @@ function heldTo(problemOf: (value: string) => string | undefined, schema = z.str
   });
 }
 
+export const businessCode = heldTo(businessCodeProblem, z.string().normalize('NFC').trim());
 export const username = heldTo(usernameProblem, z.string().normalize('NFC').trim());
 export const newPassword = heldTo(passwordProblem);
 export const newPin = heldTo(pinProblem);

@@ -1,12 +1,9 @@
-import { can, defaultVatRate, kurus, loginKey, Refusal } from '@garson/domain';
-import type { Writing } from '../core/context';
+import { DEFAULT_TIME_ZONE, defaultDiscountLimit, loginKey, Refusal } from '@garson/domain';
 import type { Core } from '../core/core';
 import { insertRows } from '../db/insert-rows';
 import type { Db } from '../db/schema';
-import type { BranchBlueprint, BusinessBlueprint } from './blueprint';
-
-const QUICK_NOTES = ['Soğansız', 'Acısız', 'Bol acı', 'Az pişmiş', 'İyi pişmiş', 'Sos ayrı', 'Buzsuz'];
-const MEAL_CARD_BRANDS = ['Multinet', 'Pluxee', 'Edenred', 'Setcard', 'Metropol'];
+import type { BusinessBlueprint } from './blueprint';
+import { insertBranch } from './insert-branch';
 
 export interface CreatedBusiness {
   businessId: string;
@@ -27,7 +24,7 @@ export async function createBusiness(
         ...user,
         usernameKey: loginKey(user.username),
         active: true,
-        discountLimitPct: discountLimitPct ?? (can(user.role, 'manage') ? 100 : 0),
+        discountLimitPct: discountLimitPct ?? defaultDiscountLimit(user.role),
         passwordHash: await core.secrets.hash(password),
         pinHash: pin === undefined ? null : await core.secrets.hash(pin),
       },
@@ -36,7 +33,7 @@ export async function createBusiness(
 
   return core.database.write(async (db) => {
     await first?.(db);
-    const { name, timezone = 'Europe/Istanbul' } = blueprint;
+    const { name, timezone = DEFAULT_TIME_ZONE } = blueprint;
     const business = { id: core.env.newId(), code: loginKey(blueprint.code), name, timezone };
     const context = core.writing(db, business);
     const saved = await db
@@ -68,106 +65,4 @@ export async function createBusiness(
     }
     return { businessId: business.id, branchIds, userIds };
   });
-}
-
-async function insertBranch(context: Writing, blueprint: BranchBlueprint): Promise<string> {
-  const id = context.newId();
-  await context.db
-    .insertInto('branches')
-    .values({
-      id,
-      businessId: context.business.id,
-      name: blueprint.name,
-      quickNotes: JSON.stringify(QUICK_NOTES),
-      mealCardBrands: JSON.stringify(MEAL_CARD_BRANDS),
-    })
-    .execute();
-  await furnishBranch(context, id, blueprint);
-  return id;
-}
-
-/** Adds a blueprint's areas, tables, stations and menu to a branch. */
-async function furnishBranch(
-  { db, newId, newToken }: Writing,
-  branchId: string,
-  blueprint: Omit<BranchBlueprint, 'name'>,
-): Promise<void> {
-  const listed = <Entry>(
-    entries: readonly Entry[] = [],
-  ): { entry: Entry; row: { id: string; branchId: string; sort: number } }[] =>
-    entries.map((entry, sort) => ({ entry, row: { id: newId(), branchId, sort } }));
-
-  const areas = listed(blueprint.areas);
-  await insertRows(
-    db,
-    'areas',
-    areas.map(({ entry, row }) => ({ ...row, name: entry.name })),
-  );
-  await insertRows(
-    db,
-    'tables',
-    areas.flatMap((area) =>
-      listed(area.entry.tables).map(({ entry, row }) => ({
-        ...row,
-        areaId: area.row.id,
-        label: entry,
-        token: newToken(),
-      })),
-    ),
-  );
-
-  const stations = listed(blueprint.stations);
-  await insertRows(
-    db,
-    'stations',
-    stations.map(({ entry, row }) => ({ ...row, name: entry.name, hasScreen: entry.hasScreen ?? true })),
-  );
-
-  const categories = listed(blueprint.categories);
-  const items = categories.flatMap((category) =>
-    listed(category.entry.items).map((item) => ({ ...item, categoryId: category.row.id })),
-  );
-  const groups = items.flatMap((item) =>
-    listed(item.entry.optionGroups).map((group) => ({ ...group, itemId: item.row.id })),
-  );
-  await insertRows(
-    db,
-    'categories',
-    categories.map(({ entry, row }) => ({ ...row, name: entry.name })),
-  );
-  await insertRows(
-    db,
-    'items',
-    items.map(({ row, categoryId, entry: { alcohol = false, ...item } }) => ({
-      ...row,
-      categoryId,
-      stationId: stations.find(({ entry }) => entry.name === item.station)?.row.id ?? null,
-      name: item.name,
-      price: kurus(item.price),
-      vatRate: item.vatRate ?? defaultVatRate(alcohol),
-      description: item.description ?? '',
-      alcohol,
-      pork: item.pork ?? null,
-      allergens: item.allergens ? JSON.stringify(item.allergens) : null,
-      ingredients: item.ingredients ?? null,
-      calories: item.calories ?? null,
-    })),
-  );
-  await insertRows(
-    db,
-    'optionGroups',
-    groups.map(({ row, itemId, entry: { name, min, max } }) => ({ ...row, itemId, name, min, max })),
-  );
-  await insertRows(
-    db,
-    'options',
-    groups.flatMap((group) =>
-      listed(group.entry.options).map(({ entry, row }) => ({
-        ...row,
-        groupId: group.row.id,
-        name: entry.name,
-        priceDelta: kurus(entry.priceDelta),
-      })),
-    ),
-  );
 }

@@ -2,12 +2,14 @@ import { approvals } from './approvals';
 import { backups } from './backups';
 import { bills } from './bills';
 import { branches } from './branches';
+import { business } from './business';
 import { categories } from './categories';
 import { corrections } from './corrections';
 import { floor } from './floor';
 import { guest } from './guest';
 import { items } from './items';
 import { kitchen } from './kitchen';
+import { layout } from './layout';
 import { menu } from './menu';
 import { menuChanges } from './menu-changes';
 import { menuFile } from './menu-file';
@@ -24,7 +26,9 @@ import { users } from './users';
 export const operations = {
   ...session,
   ...users,
+  ...business,
   ...branches,
+  ...layout,
   ...menu,
   ...categories,
   ...items,

@@ -4,3 +4,4 @@ import { mains } from './mains';
 import { starters } from './starters';
 
 export const MENU: Section[] = [...starters, ...mains, ...dessertsAndDrinks];
+export { type Serving, STATIONS } from './dish';
