@@ -18,10 +18,19 @@ const tasks = {
   prepare: () => build(),
   async postgres(args) {
     await build(['server']);
-    await withPostgres((url) =>
-      run('vitest', ['run', ...args], { env: { GARSON_TEST_DATABASE_URL: url }, output: 'stdout' }),
-    );
+    await withPostgres((url) => vitest(args, { GARSON_TEST_DATABASE_URL: url }));
   },
+  /** The tests that read GARSON_LONG repeat themselves far more often. */
+  async long(args) {
+    await build(['server']);
+    await vitest(args, { GARSON_LONG: '1' });
+  },
+  async installed(args) {
+    await installChromium();
+    await build();
+    await vitest(['--config', 'tests/install/vitest.config.ts', ...args]);
+  },
+  fixture: () => run('tsx', ['tests/upgrade/write-fixture.ts']),
   /** Runs a TypeScript program of the checkout, such as the benchmark, against a fresh build. */
   async program(args) {
     await installChromium();
@@ -29,6 +38,14 @@ const tasks = {
     await run('tsx', args, { output: 'stdout' });
   },
 };
+
+/**
+ * @param {string[]} args
+ * @param {NodeJS.ProcessEnv} [env]
+ */
+function vitest(args, env) {
+  return run('vitest', ['run', ...args], { env, output: 'stdout' });
+}
 
 /**
  * Installs what is missing, then runs the task that the first argument names.

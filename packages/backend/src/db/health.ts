@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from './database';
 
 /** SQLite's, the network's, and PostgreSQL's classes for connections, resources, shutdown and I/O. */
@@ -15,6 +16,8 @@ export function isStorageFault(error: unknown): boolean {
 
 /** Larger than any order's commit: a nearly full disk may still take a small write. */
 const PROBE_BYTES = 128 * 1024;
+/** A database that has gone silent gives no error, and a load balancer needs an answer. */
+const DEADLINE_MS = 5000;
 
 export class Health {
   private readonly database: Database;
@@ -31,6 +34,14 @@ export class Health {
 
   /** Rejects if an order could not be stored now. */
   async check(): Promise<void> {
+    const answered = new AbortController();
+    const overdue = sleep(DEADLINE_MS, undefined, { signal: answered.signal }).then(() => {
+      throw new Error('The database does not answer');
+    });
+    await Promise.race([this.probe(), overdue]).finally(() => answered.abort());
+  }
+
+  private async probe(): Promise<void> {
     const { db } = this.database;
     await db.selectFrom('installation').select('kind').execute();
     if (!this.doubted) return;

@@ -7,18 +7,33 @@ import type { Schema } from './schema';
 const CHANNEL = 'garson_changes';
 const RELISTEN_MS = 1000;
 
+/** A server tuned with `synchronous_commit = off` confirms commits that a crash then loses. Stricter settings stand. */
+const SYNC_COMMITS =
+  "select set_config('synchronous_commit', 'on', false) where current_setting('synchronous_commit') = 'off'";
+
 export async function openPostgres(url: string, { poolSize = 10 }: { poolSize?: number } = {}): Promise<Database> {
   const { default: pg } = await import('pg');
   const types = new pg.TypeOverrides();
   // Times, amounts and their sums all fit a double exactly.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const config: ClientConfig = { connectionString: url, types, connectionTimeoutMillis: 5000, keepAlive: true };
+  const config: ClientConfig = {
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
 
   // A broken connection fails the query that uses it and leaves the pool; unheard, its event would end the process.
   const ignore = (): void => {};
-  const pool = new pg.Pool({ ...config, max: poolSize, idle_in_transaction_session_timeout: 30_000 });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const pool = new pg.Pool({
+    ...config,
+    max: poolSize,
+    idle_in_transaction_session_timeout: 30_000,
+    onConnect: (client) => client.on('error', ignore).query(SYNC_COMMITS),
+  });
+  pool.on('error', ignore);
   const db = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
 
   const origin = randomUUID();
@@ -34,8 +49,8 @@ export async function openPostgres(url: string, { poolSize = 10 }: { poolSize?: 
       if (!closed) relisten = setTimeout(listen, RELISTEN_MS, listener);
     });
     client.on('notification', ({ payload = '' }) => {
-      const [from, businessId = '', branchId = '', setup] = payload.split(' ');
-      if (from !== origin) listener({ businessId, branchId, setup: setup === 'true' });
+      const [from, businessId = '', branchId = '', setup, command = ''] = payload.split(' ');
+      if (from !== origin) listener({ businessId, branchId, setup: setup === 'true', command });
     });
     client
       .connect()
@@ -64,8 +79,8 @@ export async function openPostgres(url: string, { poolSize = 10 }: { poolSize?: 
     db,
     read: (work) => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     write: (work) => db.transaction().execute(work),
-    publish({ businessId, branchId, setup }) {
-      unsent.add(`${origin} ${businessId} ${branchId} ${setup}`);
+    publish({ businessId, branchId, setup, command }) {
+      unsent.add(`${origin} ${businessId} ${branchId} ${setup} ${command}`);
       if (!sending) void sendNotifications();
     },
     onRemoteChange: listen,
