@@ -24,6 +24,7 @@ interface Described<Input extends z.ZodType, Result extends z.ZodType, Who exten
 export interface Operation extends Described<z.ZodType, z.ZodType, Access> {
   kind: 'query' | 'command' | 'action';
   live?: 'service' | 'setup';
+  unmovedBy?: readonly string[];
   personal?: true;
   heavy?: true;
   setup?: true;
@@ -32,6 +33,8 @@ export interface Operation extends Described<z.ZodType, z.ZodType, Access> {
 interface QueryTraits {
   /** Can be watched. A `setup` query is run again only after a `setup` command; a `service` one after any. */
   live?: 'service' | 'setup';
+  /** Frequent commands that never change the result, and so need not have it run again. */
+  unmovedBy?: readonly string[];
   /** The result depends on who asks. Without this, all who watch a branch's live query share one run of it. */
   personal?: true;
   /** May take long, so it runs in a worker on a read-only connection. */

@@ -1,7 +1,8 @@
-import type { Bill, BillLine, Payment } from '@garson/contract';
+import type { Bill } from '@garson/contract';
 import { balanceOf, complimentaryOf, currentParts, lineTotal, Refusal, sum, vatBreakdown } from '@garson/domain';
 import type { BranchReading } from '../core/context';
 import { found } from '../core/not-found';
+import { prepared } from '../db/prepared';
 import { VISIT_LABEL } from '../visits/visit';
 
 type Derived = 'complimentary' | 'subtotal' | 'discount' | 'total' | 'paid' | 'remaining' | 'vat';
@@ -19,8 +20,8 @@ export function tally(bill: Omit<Bill, Derived>): Bill {
   };
 }
 
-export async function loadBill(context: BranchReading, billId: string): Promise<Bill> {
-  const row = await context.db
+const selectBill = prepared((db, { billId, branchId }: { billId: string; branchId: string }) =>
+  db
     .selectFrom('bills')
     .innerJoin('visits', 'visits.id', 'bills.visitId')
     .leftJoin('tables', 'tables.id', 'visits.tableId')
@@ -36,12 +37,34 @@ export async function loadBill(context: BranchReading, billId: string): Promise<
       'parts',
     ])
     .where('bills.id', '=', billId)
-    .where('bills.branchId', '=', context.branch.id)
-    .executeTakeFirst();
+    .where('bills.branchId', '=', branchId),
+);
+
+const selectLines = prepared((db, { billId }: { billId: string }) =>
+  db
+    .selectFrom('billLines')
+    .innerJoin('orderLines', 'orderLines.id', 'billLines.orderLineId')
+    .select(['billLines.id', 'orderId', 'orderLineId', 'itemId', 'name', 'options', 'note', 'course', 'billLines.qty'])
+    .select(['unitPrice', 'vatRate', 'complimentary', 'voidKind', 'kitchenStatus'])
+    .where('billId', '=', billId)
+    .orderBy('orderLineId')
+    .orderBy('billLines.id'),
+);
+
+const selectPayments = prepared((db, { billId }: { billId: string }) =>
+  db
+    .selectFrom('payments')
+    .select(['id', 'kind', 'method', 'amount', 'tendered', 'change', 'reference', 'returnsId', 'createdAt'])
+    .where('billId', '=', billId)
+    .orderBy('id'),
+);
+
+export async function loadBill({ db, branch }: BranchReading, billId: string): Promise<Bill> {
+  const [row] = await selectBill(db, { billId, branchId: branch.id });
   return tally({
     ...found(row, 'Adisyon'),
-    lines: await loadLines(context, billId),
-    payments: await loadPayments(context, billId),
+    lines: (await selectLines(db, { billId })).map((line) => ({ ...line, total: lineTotal(line) })),
+    payments: await selectPayments(db, { billId }),
   });
 }
 
@@ -50,26 +73,4 @@ export async function loadOpenBill(context: BranchReading, billId: string): Prom
   if (bill.status === 'open') return bill;
   const fate = bill.status === 'closed' ? 'kapandı' : 'başka bir adisyonla birleştirildi';
   throw new Refusal('billNotOpen', `${bill.tableLabel} adisyonu ${fate}.`);
-}
-
-async function loadLines({ db }: BranchReading, billId: string): Promise<BillLine[]> {
-  const lines = await db
-    .selectFrom('billLines')
-    .innerJoin('orderLines', 'orderLines.id', 'billLines.orderLineId')
-    .select(['billLines.id', 'orderId', 'orderLineId', 'itemId', 'name', 'options', 'note', 'course', 'billLines.qty'])
-    .select(['unitPrice', 'vatRate', 'complimentary', 'voidKind', 'kitchenStatus'])
-    .where('billId', '=', billId)
-    .orderBy('orderLineId')
-    .orderBy('billLines.id')
-    .execute();
-  return lines.map((line) => ({ ...line, total: lineTotal(line) }));
-}
-
-function loadPayments({ db }: BranchReading, billId: string): Promise<Payment[]> {
-  return db
-    .selectFrom('payments')
-    .select(['id', 'kind', 'method', 'amount', 'tendered', 'change', 'reference', 'returnsId', 'createdAt'])
-    .where('billId', '=', billId)
-    .orderBy('id')
-    .execute();
 }

@@ -1,5 +1,6 @@
 import { type Balance, balanceOf, type Kurus } from '@garson/domain';
 import { sql } from 'kysely';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 
 // The floor shows every open bill on every change, so these two are added up in the database.
@@ -14,14 +15,17 @@ export interface BillBalance extends Balance {
   visitId: string;
 }
 
-/** The balance of each open bill of the branch, oldest first. */
-export async function openBalances({ db, branch }: { db: Db; branch: { id: string } }): Promise<BillBalance[]> {
-  const bills = await db
+const selectOpenBills = prepared((db, { branchId }: { branchId: string }) =>
+  db
     .selectFrom('bills')
     .select(['id', 'visitId', 'discountType', 'discountValue', 'writtenOff', SUBTOTAL.as('subtotal'), PAID.as('paid')])
-    .where('branchId', '=', branch.id)
+    .where('branchId', '=', branchId)
     .where('closedAt', 'is', null)
-    .orderBy('number')
-    .execute();
+    .orderBy('number'),
+);
+
+/** The balance of each open bill of the branch, oldest first. */
+export async function openBalances({ db, branch }: { db: Db; branch: { id: string } }): Promise<BillBalance[]> {
+  const bills = await selectOpenBills(db, { branchId: branch.id });
   return bills.map((bill) => ({ id: bill.id, visitId: bill.visitId, ...balanceOf(bill.subtotal, bill, bill.paid) }));
 }

@@ -1,6 +1,7 @@
 import type { Payment } from '@garson/contract';
 import { applyPayment, formatAmount, least, Refusal } from '@garson/domain';
 import type { Run } from '../core/context';
+import { insertRows } from '../db/insert-rows';
 import { authorOf } from '../session/author';
 import { requireOpenShiftOf } from '../shifts/shift';
 import { loadOpenBill, tally } from './bill';
@@ -31,10 +32,7 @@ export const pay: Run<'bills.pay'> = async (
   };
   const shiftId = method === 'cash' ? await requireOpenShiftOf(context, createdBy) : null;
 
-  await db
-    .insertInto('payments')
-    .values({ ...payment, branchId: branch.id, billId, shiftId, createdBy })
-    .execute();
+  await insertRows(db, 'payments', [{ ...payment, branchId: branch.id, billId, shiftId, createdBy }]);
   // The parts that this payment was made against must not be worked out anew if the total changes later.
   if (before.parts.length > 0)
     await db

@@ -1,6 +1,7 @@
 import type { Operation } from '@garson/contract';
 import { Refusal } from '@garson/domain';
-import type { Expression } from 'kysely';
+import { CompiledQuery } from 'kysely';
+import { prepared } from '../db/prepared';
 import type { Db, InBranch, Row, Schema } from '../db/schema';
 import { type Caller, fieldOf } from './callers';
 import { found } from './not-found';
@@ -29,13 +30,30 @@ const ANCHORS: Record<string, { table: BranchTable | 'branches'; name: string }>
 };
 
 export interface Anchor {
-  branchId: string | Expression<string>;
+  branchId: string;
   /** What to call it when it is not there. */
   name: string;
 }
 
+/** A row never changes its branch, so this needs no lock. Another business's row is not found. */
+async function branchIdOf(
+  db: Db,
+  table: BranchTable | 'branches',
+  id: string,
+  businessId: string,
+): Promise<string | undefined> {
+  const branchId = table === 'branches' ? '$1' : `(select "branchId" from "${table}" where id = $1)`;
+  const query = `select id from branches where id = ${branchId} and "businessId" = $2`;
+  return (await db.executeQuery<{ id: string }>(CompiledQuery.raw(query, [id, businessId]))).rows[0]?.id;
+}
+
 /** The branch that a call acts in, or undefined if it concerns the whole business. */
-export function anchorOf(db: Db, operation: Operation, caller: Caller, input: unknown): Anchor | undefined {
+export async function anchorOf(
+  db: Db,
+  operation: Operation,
+  caller: Caller,
+  input: unknown,
+): Promise<Anchor | undefined> {
   if (!('user' in caller.identity)) return { branchId: caller.branchIds[0] ?? '', name: 'Şube' };
   if (!operation.branchFrom) return undefined;
 
@@ -45,10 +63,7 @@ export function anchorOf(db: Db, operation: Operation, caller: Caller, input: un
     const [id] = [fieldOf(input, field)].flat();
     if (typeof id !== 'string') continue;
     const { table, name } = anchor;
-    return {
-      name,
-      branchId: table === 'branches' ? id : db.selectFrom(table).select('branchId').where('id', '=', id).$asScalar(),
-    };
+    return { name, branchId: found(await branchIdOf(db, table, id, caller.business.id), name) };
   }
   if (operation.orAllBranches) return undefined;
   throw new Refusal('invalidInput', 'İşlemin hangi şubede yapılacağı belirtilmedi.');
@@ -61,13 +76,12 @@ export function assertWorksIn(caller: Caller, branch: Row<'branches'>): Row<'bra
   return branch;
 }
 
+const selectBranch = prepared((db, { branchId, businessId }: { branchId: string; businessId: string }) =>
+  db.selectFrom('branches').selectAll().where('id', '=', branchId).where('businessId', '=', businessId),
+);
+
 /** Another business's id is "not found"; another branch's is "forbidden". */
 export async function readBranch(db: Db, caller: Caller, { branchId, name }: Anchor): Promise<Row<'branches'>> {
-  const branch = await db
-    .selectFrom('branches')
-    .selectAll()
-    .where('id', '=', branchId)
-    .where('businessId', '=', caller.business.id)
-    .executeTakeFirst();
+  const [branch] = await selectBranch(db, { branchId, businessId: caller.business.id });
   return assertWorksIn(caller, found(branch, name));
 }

@@ -1,5 +1,6 @@
 import type { Operation } from '@garson/contract';
 import { can, Refusal, ROLE_NAMES } from '@garson/domain';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import type { Agent, Business, Credentials, Guest, Staff, User } from './context';
 import { hashToken } from './secrets';
@@ -36,16 +37,19 @@ export function inactiveUser(): Refusal {
   return new Refusal('inactiveUser', 'Hesabınız etkin değil. Yöneticinizle görüşün.');
 }
 
-export async function identifyStaff(db: Db, token: string | undefined): Promise<Caller & { identity: Staff }> {
-  const rows = await db
+const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('businesses', 'businesses.id', 'users.businessId')
     .innerJoin('userBranches', 'userBranches.userId', 'users.id')
     .select(['sessions.id as sessionId', 'deviceId', 'deviceName', 'lastSeenAt', 'endedAt', 'userBranches.branchId'])
     .select(['users.id', 'users.name', 'username', 'role', 'active', 'discountLimitPct', ...BUSINESS_COLUMNS])
-    .where('tokenHash', '=', hashToken(token ?? ''))
-    .execute();
+    .where('tokenHash', '=', tokenHash),
+);
+
+export async function identifyStaff(db: Db, token: string | undefined): Promise<Caller & { identity: Staff }> {
+  const rows = await selectSession(db, { tokenHash: hashToken(token ?? '') });
   const [row] = rows;
   if (row && !row.active) throw inactiveUser();
   if (!row || row.endedAt !== null) throw signedOut();

@@ -73,9 +73,9 @@ export class Core {
   }
 
   /** Wakes the live queries of these branches, here and in other processes. Call it after the commit. */
-  committed(branches: readonly { id: string; businessId: string }[], setup: boolean): void {
+  committed(branches: readonly { id: string; businessId: string }[], setup: boolean, command = ''): void {
     for (const { id, businessId } of branches) {
-      const change = { businessId, branchId: id, setup };
+      const change = { businessId, branchId: id, setup, command };
       this.changes.emit('change', change);
       this.database.publish(change);
     }

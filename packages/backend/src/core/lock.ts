@@ -1,22 +1,20 @@
+import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/schema';
-import type { Anchor } from './branch-scope';
 import type { BranchWriting } from './context';
 import type { Core } from './core';
 
-/** Raises a branch's version. Until the transaction ends, every other writer to the branch waits here. */
-export function lockBranch(
-  db: Db,
-  branchId: Anchor['branchId'],
-  setup: boolean,
-  businessId?: string,
-): Promise<Row<'branches'> | undefined> {
-  let update = db
+const raiseVersion = prepared((db, { branchId, setupStep }: { branchId: string; setupStep: number }) =>
+  db
     .updateTable('branches')
-    .set((eb) => ({ version: eb('version', '+', 1) }))
-    .where('id', '=', branchId);
-  if (setup) update = update.set((eb) => ({ setupVersion: eb('setupVersion', '+', 1) }));
-  if (businessId !== undefined) update = update.where('businessId', '=', businessId);
-  return update.returningAll().executeTakeFirst();
+    .set((eb) => ({ version: eb('version', '+', 1), setupVersion: eb('setupVersion', '+', setupStep) }))
+    .where('id', '=', branchId)
+    .returningAll(),
+);
+
+/** Raises a branch's version. Until the transaction ends, every other writer to the branch waits here. */
+export async function lockBranch(db: Db, branchId: string, setup: boolean): Promise<Row<'branches'> | undefined> {
+  const [branch] = await raiseVersion(db, { branchId, setupStep: Number(setup) });
+  return branch;
 }
 
 /** Locks branches for a change of set-up, always in one order so that two such commands cannot deadlock. */

@@ -56,7 +56,7 @@ export async function admit(
   { operation, input, credentials }: Request,
 ): Promise<{ caller: Caller; context: (Reading | BranchReading) & Caller['identity'] }> {
   const caller = await identify(db, operation, credentials, input);
-  const anchor = anchorOf(db, operation, caller, input);
+  const anchor = await anchorOf(db, operation, caller, input);
   const reading = anchor
     ? core.branchReading(db, caller.business, await readBranch(db, caller, anchor))
     : core.reading(db, caller.business);

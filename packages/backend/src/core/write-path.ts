@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { isRefusalCode, Refusal } from '@garson/domain';
+import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/schema';
 import { checkApproval } from './approval';
 import { anchorOf, assertWorksIn } from './branch-scope';
@@ -23,6 +24,24 @@ interface Command extends Request {
 
 /** Fields that are never stored, not even hashed: a fast hash of a PIN is as good as the PIN. */
 const SECRET_FIELD = /^(approval|.*password|pin|.*Pin|.*Password)$/;
+
+const selectOutcome = prepared((db, { clientId, businessId }: { clientId: string; businessId: string }) =>
+  db
+    .selectFrom('commands')
+    .select(['inputHash', 'refused', 'outcome'])
+    .where('clientId', '=', clientId)
+    .where('businessId', '=', businessId),
+);
+
+const insertOutcome = prepared(
+  (db, { businessId, clientId, inputHash, refused, outcome, createdAt }: Row<'commands'>) =>
+    db
+      .insertInto('commands')
+      .values({ businessId, clientId, inputHash, refused, outcome, createdAt })
+      // The lock does not cover a command that is using this clientId in another branch right now.
+      .onConflict((on) => on.doNothing())
+      .returning('clientId'),
+);
 
 /** Runs a command at most once for its `clientId`, and answers every copy of it alike. */
 export async function runCommand(core: Core, request: Request): Promise<unknown> {
@@ -88,26 +107,16 @@ async function transact(
     const { branches, caller, context } = await lockAndAuthorise(core, db, command);
     const businessId = caller.business.id;
 
-    const earlier = await db
-      .selectFrom('commands')
-      .select(['inputHash', 'refused', 'outcome'])
-      .where('clientId', '=', clientId)
-      .where('businessId', '=', businessId)
-      .executeTakeFirst();
+    const [earlier] = await selectOutcome(db, { clientId, businessId });
     if (earlier && earlier.inputHash !== inputHash) throw conflict();
     if (earlier) return { branches, outcome: earlier };
 
     const outcome = await decide({ ...context, ...caller.identity, ...{ approver, commandSecret: command.secret } });
-    const saved = await db
-      .insertInto('commands')
-      .values({ businessId, clientId, inputHash, ...outcome, createdAt: context.now })
-      // The lock does not cover a command that is using this clientId in another branch right now.
-      .onConflict((on) => on.doNothing())
-      .executeTakeFirst();
-    if (!saved.numInsertedOrUpdatedRows) throw conflict();
+    const saved = await insertOutcome(db, { businessId, clientId, inputHash, ...outcome, createdAt: context.now });
+    if (saved.length === 0) throw conflict();
     return { branches, outcome };
   });
-  core.committed(branches, setup);
+  core.committed(branches, setup, command.name);
   return outcome;
 }
 
@@ -118,8 +127,8 @@ async function lockAndAuthorise(
 ): Promise<{ branches: Row<'branches'>[]; caller: Caller; context: Writing }> {
   let caller = await identify(db, operation, credentials, input);
   const { business } = caller;
-  const anchor = anchorOf(db, operation, caller, input);
-  const branch = anchor && found(await lockBranch(db, anchor.branchId, setup, business.id), anchor.name);
+  const anchor = await anchorOf(db, operation, caller, input);
+  const branch = anchor && found(await lockBranch(db, anchor.branchId, setup), anchor.name);
   const branches = branch ? [branch] : await lockBusiness(db, business.id);
 
   // On PostgreSQL the caller may have lost their rights while this waited for the lock. SQLite has one writer.

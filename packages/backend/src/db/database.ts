@@ -5,6 +5,8 @@ export interface Change {
   businessId: string;
   branchId: string;
   setup: boolean;
+  /** Its name, or empty if the write was no caller's command. */
+  command: string;
 }
 
 /** What differs between SQLite and PostgreSQL. Queries and migrations are the same for both. */

@@ -20,7 +20,8 @@ export function openSqlite(file: string, { readonly = false }: { readonly?: bool
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-      statement = withColumnTypes(connection.prepare(sql));
+      // Statements written for both databases number their parameters, each once and in order.
+      statement = withColumnTypes(connection.prepare(sql.replace(/\$\d+/g, '?')));
       statements.set(sql, statement);
     }
     return statement;
@@ -41,27 +42,33 @@ export function openSqlite(file: string, { readonly = false }: { readonly?: bool
   };
 }
 
-/** Gives columns declared `boolean` or `json` the values that PostgreSQL's driver would. */
-function withColumnTypes(statement: Sqlite.Statement<[unknown[]], Record<string, unknown>>): SqliteStatement {
-  const columns = statement.reader ? statement.columns() : [];
-  const declared = (type: string): string[] =>
-    columns.filter((column) => column.type?.toLowerCase() === type).map(({ name }) => name);
-  const booleans = declared('boolean');
-  const jsons = declared('json');
+const AS_IT_IS = (value: unknown): unknown => value;
+const DECODERS: Record<string, (value: unknown) => unknown> = {
+  boolean: (value) => value === 1,
+  json: (value) => JSON.parse(String(value)),
+};
 
-  const bind = (values: readonly unknown[]): unknown[] =>
-    values.map((value) => (typeof value === 'boolean' ? Number(value) : value));
-  const decode = (row: Record<string, unknown>): unknown => {
-    for (const name of booleans) if (row[name] !== null) row[name] = row[name] === 1;
-    for (const name of jsons) if (row[name] !== null) row[name] = JSON.parse(String(row[name]));
+/** Gives columns declared `boolean` or `json` the values that PostgreSQL's driver would. */
+function withColumnTypes(statement: Sqlite.Statement<[unknown[]], unknown[]>): SqliteStatement {
+  // Making each row's object here takes half the time that the driver's native code does.
+  const columns = (statement.reader ? statement.raw().columns() : []).map(({ name, type }, index) => ({
+    name,
+    index,
+    decode: DECODERS[type?.toLowerCase() ?? ''] ?? AS_IT_IS,
+  }));
+  const rowOf = (values: unknown[]): unknown => {
+    const row: Record<string, unknown> = {};
+    for (const { name, index, decode } of columns) row[name] = values[index] === null ? null : decode(values[index]);
     return row;
   };
+  const bind = (values: readonly unknown[]): unknown[] =>
+    values.map((value) => (typeof value === 'boolean' ? Number(value) : value));
   return {
     reader: statement.reader,
-    all: (values) => statement.all(bind(values)).map(decode),
+    all: (values) => statement.all(bind(values)).map(rowOf),
     run: (values) => statement.run(bind(values)),
     *iterate(values) {
-      for (const row of statement.iterate(bind(values))) yield decode(row);
+      for (const row of statement.iterate(bind(values))) yield rowOf(row);
     },
   };
 }

@@ -3,6 +3,7 @@ import { groupBy, MINUTE_MS, sum, tableStateOf } from '@garson/domain';
 import { sql } from 'kysely';
 import { openBalances } from '../bills/open-bills';
 import type { BranchReading } from '../core/context';
+import { prepared } from '../db/prepared';
 
 /** How long a paid takeaway waits on the floor for someone to mark it handed over. */
 const PAID_TAKEAWAY_MS = 120 * MINUTE_MS;
@@ -14,30 +15,20 @@ const HELD_LINES = sql<number>`(
   select count(*) from "orderLines" line join tickets on tickets.id = line."ticketId"
   where line."visitId" = visits.id and line.qty > line."voidedQty" and tickets."firedAt" is null)`;
 
-interface Party {
-  tableId: string | null;
-  name: string | null;
-  billRequested: boolean;
-  openBillIds: string[];
-  visit: FloorVisit;
-}
-
-async function loadParties(context: BranchReading): Promise<Party[]> {
-  const { db, branch, now } = context;
-  const billsByVisit = groupBy(await openBalances(context), ({ visitId }) => visitId);
+const selectParties = prepared((db, { branchId, paidSince }: { branchId: string; paidSince: number }) => {
   const seated = db
     .selectFrom('bills')
     .select('visitId as id')
-    .where('branchId', '=', branch.id)
+    .where('branchId', '=', branchId)
     .where('closedAt', 'is', null);
   const paidTakeaways = db
     .selectFrom('visits')
     .select('id')
-    .where('branchId', '=', branch.id)
+    .where('branchId', '=', branchId)
     .where('tableId', 'is', null)
-    .where('closedAt', '>', now - PAID_TAKEAWAY_MS)
+    .where('closedAt', '>', paidSince)
     .where(UNSERVED_UNITS, '>', 0);
-  const visits = await db
+  return db
     .selectFrom('visits')
     .leftJoin('users', 'users.id', 'visits.waiterId')
     .select([
@@ -52,8 +43,39 @@ async function loadParties(context: BranchReading): Promise<Party[]> {
     ])
     .select([READY_UNITS.as('readyCount'), HELD_LINES.as('heldLines')])
     .where('visits.id', 'in', seated.unionAll(paidTakeaways))
-    .orderBy('visits.id')
-    .execute();
+    .orderBy('visits.id');
+});
+
+const selectTables = prepared((db, { branchId }: { branchId: string }) =>
+  db
+    .selectFrom('tables')
+    .select(['id', 'areaId', 'label', 'turn'])
+    .where('branchId', '=', branchId)
+    .where('archivedAt', 'is', null)
+    .orderBy('sort')
+    .orderBy('id'),
+);
+
+const selectPendingOrders = prepared((db, { branchId }: { branchId: string }) =>
+  db.selectFrom('orders').select('tableId').where('branchId', '=', branchId).where('decidedAt', 'is', null),
+);
+
+const selectOpenRequests = prepared((db, { branchId }: { branchId: string }) =>
+  db.selectFrom('requests').select('tableId').where('branchId', '=', branchId).where('handledAt', 'is', null),
+);
+
+interface Party {
+  tableId: string | null;
+  name: string | null;
+  billRequested: boolean;
+  openBillIds: string[];
+  visit: FloorVisit;
+}
+
+async function loadParties(context: BranchReading): Promise<Party[]> {
+  const { db, branch, now } = context;
+  const billsByVisit = groupBy(await openBalances(context), ({ visitId }) => visitId);
+  const visits = await selectParties(db, { branchId: branch.id, paidSince: now - PAID_TAKEAWAY_MS });
 
   return visits.map(
     ({ id, tableId, name, billRequested, openedAt, guestCount, waiterId, waiterName, readyCount, heldLines }) => {
@@ -90,28 +112,12 @@ function loadAreas({ db, branch }: BranchReading): Promise<{ id: string; name: s
 }
 
 export async function loadFloor(context: BranchReading): Promise<Floor> {
-  const { db, branch } = context;
+  const { db } = context;
+  const inBranch = { branchId: context.branch.id };
   const parties = await loadParties(context);
-  const tables = await db
-    .selectFrom('tables')
-    .select(['id', 'areaId', 'label', 'turn'])
-    .where('branchId', '=', branch.id)
-    .where('archivedAt', 'is', null)
-    .orderBy('sort')
-    .orderBy('id')
-    .execute();
-  const pending = await db
-    .selectFrom('orders')
-    .select('tableId')
-    .where('branchId', '=', branch.id)
-    .where('decidedAt', 'is', null)
-    .execute();
-  const requests = await db
-    .selectFrom('requests')
-    .select('tableId')
-    .where('branchId', '=', branch.id)
-    .where('handledAt', 'is', null)
-    .execute();
+  const tables = await selectTables(db, inBranch);
+  const pending = await selectPendingOrders(db, inBranch);
+  const requests = await selectOpenRequests(db, inBranch);
 
   const tablesByArea = groupBy(tables, ({ areaId }) => areaId);
   const partiesByTable = groupBy(parties, ({ tableId }) => tableId);

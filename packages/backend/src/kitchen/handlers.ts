@@ -4,7 +4,7 @@ import type { BranchWriting, Handlers } from '../core/context';
 import { found } from '../core/not-found';
 import type { Schema } from '../db/schema';
 import { menuOf } from '../menu/menu';
-import { loadTickets, settleTickets } from './tickets';
+import { cardsOf, selectCardLines, selectOpenCardLines, selectStationCardLines, settleTickets } from './tickets';
 
 const RECALL_COUNT = 20;
 const RECALL_WINDOW_MS = 6 * 60 * MINUTE_MS;
@@ -28,13 +28,11 @@ async function changeLines(
 }
 
 export const kitchenHandlers = {
-  'kds.tickets': async (context, { stationId }) => ({
-    tickets: await loadTickets(context, (eb) =>
-      eb.and([eb('doneAt', 'is', null), eb('tickets.stationId', '=', stationId)]),
-    ),
+  'kds.tickets': async ({ db, branch }, { stationId }) => ({
+    tickets: cardsOf(await selectStationCardLines(db, { branchId: branch.id, stationId })),
   }),
 
-  'kds.pass': async (context) => ({ tickets: await loadTickets(context, (eb) => eb('doneAt', 'is', null)) }),
+  'kds.pass': async ({ db, branch }) => ({ tickets: cardsOf(await selectOpenCardLines(db, { branchId: branch.id })) }),
 
   async 'kds.finished'(context, { stationId }) {
     const stationIds = [...(await menuOf(context)).screenStationIds].filter((id) => id === (stationId ?? id));
@@ -48,7 +46,10 @@ export const kitchenHandlers = {
       .orderBy('doneAt', 'desc')
       .limit(RECALL_COUNT);
     const ids = (await latest.execute()).map(({ id }) => id);
-    const tickets = ids.length > 0 ? await loadTickets(context, (eb) => eb('tickets.id', 'in', ids)) : [];
+    if (ids.length === 0) return { tickets: [] };
+    const tickets = cardsOf(
+      await selectCardLines(context.db, context.branch.id).where('tickets.id', 'in', ids).execute(),
+    );
     return { tickets: tickets.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };
   },
 

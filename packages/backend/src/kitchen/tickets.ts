@@ -1,18 +1,14 @@
 import type { Ticket } from '@garson/contract';
 import { groupBy, lateByMinutes } from '@garson/domain';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
-import type { BranchReading, BranchWriting } from '../core/context';
-import type { Schema } from '../db/schema';
+import type { BranchWriting } from '../core/context';
+import { prepared } from '../db/prepared';
+import type { Db } from '../db/schema';
 import { VISIT_LABEL } from '../visits/visit';
 
-type Which = (eb: ExpressionBuilder<Schema, 'tickets'>) => Expression<SqlBool>;
-
-/** Cards as a cook sees them, oldest first, with the held ones last. */
-export async function loadTickets({ db, branch }: BranchReading, which: Which): Promise<Ticket[]> {
-  const rows = await db
+export function selectCardLines(db: Db, branchId: string) {
+  return db
     .selectFrom('tickets')
-    .where('tickets.branchId', '=', branch.id)
-    .where(which)
+    .where('tickets.branchId', '=', branchId)
     .innerJoin('orders', 'orders.id', 'tickets.orderId')
     .innerJoin('orderLines as line', (join) =>
       join.onRef('line.orderId', '=', 'tickets.orderId').onRef('line.ticketId', '=', 'tickets.id'),
@@ -27,9 +23,19 @@ export async function loadTickets({ db, branch }: BranchReading, which: Which): 
     .select(['takenAt', 'createdAt', 'users.name as takenBy', 'origin.label as originLabel', VISIT_LABEL.as('label')])
     .select(['line.id', 'line.name', 'qty', 'voidedQty', 'voidSeenQty', 'options', 'note', 'kitchenStatus'])
     .whereRef('qty', '>', 'voidSeenQty')
-    .orderBy('line.id')
-    .execute();
+    .orderBy('line.id');
+}
 
+export const selectOpenCardLines = prepared((db, { branchId }: { branchId: string }) =>
+  selectCardLines(db, branchId).where('doneAt', 'is', null),
+);
+
+export const selectStationCardLines = prepared((db, { branchId, stationId }: { branchId: string; stationId: string }) =>
+  selectCardLines(db, branchId).where('doneAt', 'is', null).where('tickets.stationId', '=', stationId),
+);
+
+/** Cards as a cook sees them, oldest first, with the held ones last. */
+export function cardsOf(rows: Awaited<ReturnType<typeof selectOpenCardLines>>): Ticket[] {
   const tickets = [...groupBy(rows, (row) => row.ticketId)].map(([id, lines]): Ticket => {
     const { orderId, stationId, course, firedAt, doneAt, takenBy, originLabel, takenAt, createdAt } = lines[0];
     const tableLabel = (lines.find((line) => line.label === originLabel) ?? lines[0]).label;

@@ -3,6 +3,8 @@ import { assertWorksIn } from '../core/branch-scope';
 import { type Caller, identify } from '../core/callers';
 import type { Core } from '../core/core';
 import { type Request, runOf } from '../core/request';
+import type { Change } from '../db/database';
+import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/schema';
 
 export interface Sink {
@@ -25,6 +27,10 @@ export type Versions = Pick<Row<'branches'>, 'id' | 'version' | 'setupVersion'>;
 const RETRY_MS = 1000;
 const MAX_REST_MS = 25;
 
+const selectBranch = prepared((db, { branchId }: { branchId: string }) =>
+  db.selectFrom('branches').selectAll().where('id', '=', branchId),
+);
+
 /** One distinct live query. It runs once per change, however many devices watch it. */
 export class Feed {
   readonly subscribers = new Set<Subscriber>();
@@ -45,8 +51,9 @@ export class Feed {
     this.branchIds = branchId === undefined ? caller.branchIds : [branchId];
   }
 
-  concernedBy(branchId: string, setup: boolean): boolean {
-    return (setup || this.request.operation.live === 'service') && this.branchIds.includes(branchId);
+  concernedBy({ branchId, setup, command }: Change): boolean {
+    const { live, unmovedBy } = this.request.operation;
+    return (setup || (live === 'service' && !unmovedBy?.includes(command))) && this.branchIds.includes(branchId);
   }
 
   isBehind(branches: readonly Versions[]): boolean {
@@ -97,12 +104,8 @@ export class Feed {
 
   /** Rights and result come from one snapshot, so nobody is sent anything from after they lost access. */
   private async refresh(db: Db): Promise<Subscriber[]> {
-    const branches = await db
-      .selectFrom('branches')
-      .selectAll()
-      .where('id', 'in', this.branchIds)
-      .orderBy('id')
-      .execute();
+    const branches: Row<'branches'>[] = [];
+    for (const branchId of this.branchIds) branches.push(...(await selectBranch(db, { branchId })));
     const branch = this.inBranch ? branches[0] : undefined;
     const setupStamp = branches.map(({ setupVersion }) => setupVersion).join();
 

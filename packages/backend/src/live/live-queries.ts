@@ -56,8 +56,8 @@ export class LiveQueries {
     }
   }
 
-  private wake({ businessId, branchId, setup }: Change): void {
-    for (const feed of this.businesses.get(businessId)?.values() ?? [])
-      if (feed.concernedBy(branchId, setup)) feed.wake();
+  private wake(change: Change): void {
+    for (const feed of this.businesses.get(change.businessId)?.values() ?? [])
+      if (feed.concernedBy(change)) feed.wake();
   }
 }

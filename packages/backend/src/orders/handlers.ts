@@ -2,6 +2,7 @@ import type { ParsedInput } from '@garson/contract';
 import { Refusal, takeawayLabel } from '@garson/domain';
 import type { BranchWriting, Handlers } from '../core/context';
 import { found } from '../core/not-found';
+import { insertRows } from '../db/insert-rows';
 import { authorOf } from '../session/author';
 import { followOpenVisit, followVisit, loadTable, resumeParty, type Seat, seatAt, seatNewParty } from '../visits/visit';
 import { priceLines, sendLines } from './lines';
@@ -38,9 +39,8 @@ export const orderHandlers = {
     const lines = await priceLines(context, input.lines);
 
     const orderId = context.newId();
-    await db
-      .insertInto('orders')
-      .values({
+    await insertRows(db, 'orders', [
+      {
         id: orderId,
         branchId: branch.id,
         tableId,
@@ -52,8 +52,8 @@ export const orderHandlers = {
         createdAt: now,
         businessDate: today,
         decidedAt: now,
-      })
-      .execute();
+      },
+    ]);
     await sendLines(context, orderId, seat, lines, input.heldCourses);
     return { orderId, ...seat, status: 'sent' };
   },

@@ -2,6 +2,8 @@ import { Refusal } from '@garson/domain';
 import { sql } from 'kysely';
 import type { BranchReading, BranchWriting } from '../core/context';
 import { found } from '../core/not-found';
+import { insertRows } from '../db/insert-rows';
+import { prepared } from '../db/prepared';
 import type { Row } from '../db/schema';
 
 export type Visit = Row<'visits'> & { label: string };
@@ -9,16 +11,19 @@ export type Visit = Row<'visits'> & { label: string };
 /** A party's name, in a query that has `visits` left-joined to `tables`. */
 export const VISIT_LABEL = sql<string>`coalesce("tables"."label", "visits"."name")`;
 
-/** The party as it is now, having followed it into any that it has joined. */
-export async function followVisit(context: BranchReading, visitId: string): Promise<Visit> {
-  const row = await context.db
+const selectVisit = prepared((db, { visitId, branchId }: { visitId: string; branchId: string }) =>
+  db
     .selectFrom('visits')
     .leftJoin('tables', 'tables.id', 'visits.tableId')
     .selectAll('visits')
     .select(VISIT_LABEL.as('label'))
     .where('visits.id', '=', visitId)
-    .where('visits.branchId', '=', context.branch.id)
-    .executeTakeFirst();
+    .where('visits.branchId', '=', branchId),
+);
+
+/** The party as it is now, having followed it into any that it has joined. */
+export async function followVisit(context: BranchReading, visitId: string): Promise<Visit> {
+  const [row] = await selectVisit(context.db, { visitId, branchId: context.branch.id });
   const visit = found(row, 'Adisyon');
   return visit.mergedInto ? followVisit(context, visit.mergedInto) : visit;
 }
@@ -38,43 +43,44 @@ export interface Table {
   visitId: string | null;
 }
 
-export async function loadTable({ db, branch }: BranchReading, tableId: string): Promise<Table> {
-  const table = await db
+const selectTable = prepared((db, { tableId, branchId }: { tableId: string; branchId: string }) =>
+  db
     .selectFrom('tables')
     .leftJoin('visits', (join) => join.onRef('visits.tableId', '=', 'tables.id').on('visits.closedAt', 'is', null))
     .select(['tables.id', 'label', 'turn', 'visits.id as visitId'])
     .where('tables.id', '=', tableId)
-    .where('tables.branchId', '=', branch.id)
-    .where('archivedAt', 'is', null)
-    .executeTakeFirst();
+    .where('tables.branchId', '=', branchId)
+    .where('archivedAt', 'is', null),
+);
+
+export async function loadTable({ db, branch }: BranchReading, tableId: string): Promise<Table> {
+  const [table] = await selectTable(db, { tableId, branchId: branch.id });
   return found(table, 'Masa');
 }
 
+const selectOpenBills = prepared((db, { visitId }: { visitId: string }) =>
+  db.selectFrom('bills').select('id').where('visitId', '=', visitId).where('closedAt', 'is', null).orderBy('number'),
+);
+
 /** Oldest first. */
 export async function openBillIdsOf({ db }: BranchReading, visitId: string): Promise<string[]> {
-  const bills = await db
-    .selectFrom('bills')
-    .select('id')
-    .where('visitId', '=', visitId)
-    .where('closedAt', 'is', null)
-    .orderBy('number')
-    .execute();
-  return bills.map(({ id }) => id);
+  return (await selectOpenBills(db, { visitId })).map(({ id }) => id);
 }
 
-export async function insertBill(context: BranchWriting, visitId: string): Promise<string> {
-  const { db, branch, now } = context;
-  const { lastBillNumber } = await db
+const takeBillNumber = prepared((db, { branchId }: { branchId: string }) =>
+  db
     .updateTable('branches')
     .set((eb) => ({ lastBillNumber: eb('lastBillNumber', '+', 1) }))
-    .where('id', '=', branch.id)
-    .returning('lastBillNumber')
-    .executeTakeFirstOrThrow();
+    .where('id', '=', branchId)
+    .returning('lastBillNumber as number'),
+);
+
+export async function insertBill(context: BranchWriting, visitId: string): Promise<string> {
+  const { db, now } = context;
+  const branchId = context.branch.id;
+  const [taken] = await takeBillNumber(db, { branchId });
   const id = context.newId();
-  await db
-    .insertInto('bills')
-    .values({ id, branchId: branch.id, visitId, number: lastBillNumber, status: 'open', openedAt: now })
-    .execute();
+  await insertRows(db, 'bills', [{ id, branchId, visitId, ...found(taken, 'Şube'), status: 'open', openedAt: now }]);
   return id;
 }
 
@@ -82,10 +88,7 @@ type NewVisit = ({ tableId: string } | { name: string }) & { waiterId: string | 
 
 export async function insertVisit(context: BranchWriting, visit: NewVisit): Promise<string> {
   const id = context.newId();
-  await context.db
-    .insertInto('visits')
-    .values({ id, branchId: context.branch.id, openedAt: context.now, ...visit })
-    .execute();
+  await insertRows(context.db, 'visits', [{ id, branchId: context.branch.id, openedAt: context.now, ...visit }]);
   return id;
 }
 
