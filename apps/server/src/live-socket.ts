@@ -6,6 +6,7 @@ import type { WebSocket } from 'ws';
 
 export const HEARTBEAT_MS = 3000;
 const MISSED_BEATS_ALLOWED = 5;
+const BEATS_PER_SIGHTING = 20;
 /** With this much unsent, a socket is slow: it gets only the latest result of each query. */
 const SLOW_BYTES = 64 * 1024;
 
@@ -29,6 +30,7 @@ export class LiveSocket {
   private token: string | undefined;
   /** Messages are handled in order, so that a subscription may follow `auth` without waiting. */
   private queue = Promise.resolve();
+  private beats = 0;
   private missedBeats = 0;
   private messagesThisBeat = 0;
   /** Only a device that reads what it is sent can echo this, so nothing piles up for one that does not. */
@@ -59,6 +61,16 @@ export class LiveSocket {
     }
     this.socket.ping(this.challenge);
     this.sendHeartbeat();
+    // So that the panel does not show a device that has been connected all day as last seen in the morning.
+    if (++this.beats % BEATS_PER_SIGHTING === 0) this.enqueue(() => this.noteSeen());
+  }
+
+  private async noteSeen(): Promise<void> {
+    if (this.token === undefined) return;
+    await this.backend.greet(this.token).catch((error: unknown) => {
+      if (!(error instanceof Refusal)) throw error;
+      this.refuse(error, undefined);
+    });
   }
 
   private allowMessage(): boolean {

@@ -5,5 +5,5 @@ export { NoAnswerError } from './no-answer';
 export { Outbox, type QueueStore } from './outbox/outbox';
 export type { QueuedOrder } from './outbox/queued-order';
 export { type Clock, type Platform, standardPlatform } from './platform';
-export { connectLink, parseConnectLink, parseServerAddress } from './server-address';
+export { connectLink, isLoopback, parseConnectLink, parseServerAddress } from './server-address';
 export { newUuid } from './uuid';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { connectLink, parseConnectLink, parseServerAddress } from './server-address';
+import { connectLink, isLoopback, parseConnectLink, parseServerAddress } from './server-address';
 
 test.each([
   [' 192.168.1.20:3000 ', 'http://192.168.1.20:3000'],
@@ -20,4 +20,10 @@ test('a connect link gives back its server, and any other link nothing', () => {
   expect(parseConnectLink(connectLink('http://192.168.1.20:3000'))).toBe('http://192.168.1.20:3000');
   expect(parseConnectLink('garsonpos://connect?server=%E0%A4%A')).toBeUndefined();
   expect(parseConnectLink('garsonpos://other?server=kasa')).toBeUndefined();
+});
+
+test('only an address that no other device can reach is loopback', () => {
+  const own = ['http://127.0.0.1:3000', 'http://localhost', 'http://[::1]:3000/panel/'];
+  const shared = ['http://192.168.1.20:3000', 'https://localhost.example.com', 'https://127.example.com'];
+  expect([...own, ...shared].filter(isLoopback)).toEqual(own);
 });

@@ -25,3 +25,9 @@ export function parseConnectLink(link: string): string | undefined {
     return undefined;
   }
 }
+
+/** Whether an address leads each device to itself, and so no phone to the server. */
+export function isLoopback(url: string): boolean {
+  const [, , host = ''] = ADDRESS.exec(url.toLowerCase()) ?? [];
+  return /^(localhost|.*\.localhost|127(\.\d+){3}|\[::1\])$/.test(host);
+}

@@ -1,5 +1,16 @@
 import type { Permission } from '@garson/domain';
-import { ChartColumn, History, type LucideIcon, Printer, Settings, UtensilsCrossed } from 'lucide-react';
+import {
+  ChartColumn,
+  DatabaseBackup,
+  History,
+  type LucideIcon,
+  Printer,
+  Settings,
+  TabletSmartphone,
+  UserRound,
+  UsersRound,
+  UtensilsCrossed,
+} from 'lucide-react';
 import { type ComponentType, lazy } from 'react';
 import type { shellText } from '../text/shell';
 
@@ -39,7 +50,7 @@ export const PAGES: PanelPage[] = [
     title: 'Menü',
     group: 'restaurant',
     icon: UtensilsCrossed,
-    Page: page(async () => (await import('../pages/menu-file/MenuFilePage')).MenuFilePage),
+    Page: page(async () => (await import('../pages/menu/MenuPage')).MenuPage),
   },
   {
     path: '/yazicilar',
@@ -49,10 +60,38 @@ export const PAGES: PanelPage[] = [
     Page: page(async () => (await import('../pages/printing/PrintingPage')).PrintingPage),
   },
   {
+    path: '/personel',
+    title: 'Personel',
+    group: 'people',
+    icon: UsersRound,
+    Page: page(async () => (await import('../pages/staff/StaffPage')).StaffPage),
+  },
+  {
+    path: '/cihazlar',
+    title: 'Cihazlar',
+    group: 'people',
+    icon: TabletSmartphone,
+    Page: page(async () => (await import('../pages/devices/DevicesPage')).DevicesPage),
+  },
+  {
     path: '/ayarlar',
     title: 'Ayarlar',
     group: 'business',
     icon: Settings,
     Page: page(async () => (await import('../pages/settings/SettingsPage')).SettingsPage),
+  },
+  {
+    path: '/yedekler',
+    title: 'Yedekler',
+    group: 'business',
+    icon: DatabaseBackup,
+    Page: page(async () => (await import('../pages/backups/BackupsPage')).BackupsPage),
+  },
+  {
+    path: '/hesabim',
+    title: 'Hesabım',
+    group: 'business',
+    icon: UserRound,
+    Page: page(async () => (await import('../pages/account/AccountPage')).AccountPage),
   },
 ];

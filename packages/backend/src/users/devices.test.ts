@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@garson/domain';
 import { expect, test } from 'vitest';
-import { addRestaurant, TEST_BUSINESS } from '../testing';
+import { addRestaurant, localApi, PASSWORD, TEST_BUSINESS } from '../testing';
 import { record, restaurant } from '../testing/vitest';
 import { auditDetails, refused } from './testing/staff';
 
@@ -32,6 +32,16 @@ test('a remote sign-out ends that device’s calls and live queries, and no othe
   await expect.poll(() => floor.refusal?.code).toBe('signedOut');
   expect((await otherPhone.call('session.get', {})).user.id).toBe(r.garson.id);
   expect(await auditDetails(r)).toEqual(['Ali: Adsız cihaz']);
+});
+
+test('a browser that signed in again after its tab was closed is listed once, and signed out whole', async () => {
+  const r = await restaurant();
+  const again = { businessCode: 'lokanta', username: 'mudur', password: PASSWORD, deviceId: r.mudur.signedIn.deviceId };
+  const { token } = await r.nobody.call('session.signIn', again);
+  expect((await devicesOf(r.mudur)).filter(({ user }) => user.id === r.mudur.id)).toMatchObject([{ isThis: true }]);
+
+  await r.patron.call('devices.signOut', { sessionId: await sessionOf(r, r.mudur) });
+  for (const tab of [r.mudur, localApi(r.backend, token)]) await refused(tab.call('session.get', {}), 'signedOut');
 });
 
 test('a manager cannot sign an owner out, nor an owner another business', async () => {

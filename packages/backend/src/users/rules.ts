@@ -26,6 +26,8 @@ export function assertMaySave(
   if (bar === 'rank')
     throw new Refusal('forbidden', 'Müdür ve işletme sahibi görevini yalnızca işletme sahibi verebilir.');
   if (bar === 'branch') throw new Refusal('forbidden', 'Yalnızca kendi şubelerinize personel verebilirsiniz.');
+  if (account.active && account.branchIds.length === 0)
+    throw new Refusal('invalidInput', 'Bu kişinin şubeleri kapandı. Önce açık bir şube seçin.');
 
   const others = staff.filter(({ id }) => id !== account.id);
   if (others.some(({ username }) => loginKey(username) === loginKey(account.username)))

@@ -128,6 +128,15 @@ test('deactivation ends calls and live queries, and reactivation revives no toke
   expect((await r.signIn('garson')).id).toBe(r.garson.id);
 });
 
+test('someone whose branches have all closed is reactivated only into an open one', async () => {
+  const r = await restaurant();
+  await r.patron.call('users.update', { userId: r.garson.id, active: false, branchIds: [r.otherBranchId] });
+  await r.db.updateTable('branches').set({ archivedAt: r.clock.now }).where('id', '=', r.otherBranchId).execute();
+  await refused(r.patron.call('users.update', { userId: r.garson.id, active: true }), 'invalidInput');
+  await refused(r.patron.call('users.update', { userId: r.garson.id, branchIds: [r.otherBranchId] }), 'notFound');
+  await r.patron.call('users.update', { userId: r.garson.id, active: true, branchIds: [r.branchId] });
+});
+
 test('a new role or branch applies to the next call and to open live queries', async () => {
   const r = await restaurant();
   const floors = [r.garson, r.garson2].map((waiter) => record(waiter, 'floor.list', { branchId: r.branchId }));

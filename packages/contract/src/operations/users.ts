@@ -83,6 +83,12 @@ export const users = {
     input: z.object({ currentPassword: secret, newPin: newPin.nullable() }),
     result: nothing,
   }),
+  'devices.address': query({
+    summary: 'The address at which the server believes that devices reach it.',
+    access: 'manage',
+    input: nothing,
+    result: z.object({ url: z.string() }),
+  }),
   'devices.list': query({
     summary: 'Where the caller, and everyone whom they may edit, is signed in. Last seen first.',
     access: 'manage',
