@@ -11,6 +11,7 @@ const shipsAsEsm = [
   'uuid',
   'p-limit',
   'yocto-queue',
+  'image-dimensions',
 ];
 
 const project = (platform) => ({
