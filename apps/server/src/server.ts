@@ -7,6 +7,7 @@ import { HeavyQueries, type WorkerOptions } from './heavy-queries';
 import { live } from './live';
 import { openApiDocument } from './openapi';
 import { pages } from './pages';
+import { photos } from './photos';
 
 export interface ServerOptions {
   backend: Backend;
@@ -51,6 +52,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   answerErrors(app, health, env.onFault);
   app.register(api, { backend, heavy, limitStaffRate });
   app.register(live, { backend, limitStaffRate });
+  app.register(photos, { backend });
   if (webRoot) app.register(pages, { webRoot });
 
   let document: string | undefined;

@@ -23,5 +23,6 @@ export * from './repricing';
 export * from './roles';
 export * from './service';
 export * from './shift';
+export * from './text-patch';
 export * from './till';
 export * from './turkish';

@@ -7,6 +7,7 @@ export const LIMITS = {
   qty: 999,
   linesPerOrder: 200,
   optionsPerLine: 50,
+  groupsPerItem: 20,
   courses: 4,
   guests: 500,
   splitParts: 20,
@@ -14,6 +15,9 @@ export const LIMITS = {
   nameLength: 80,
   descriptionLength: 500,
   calories: 20_000,
+  photoBytes: 512 * 1024,
+  /** A photo's width or height. */
+  photoPixels: 4096,
   menuFileItems: 5000,
   menuFileBytes: 5 * 1024 * 1024,
   /** The longest range of one report: three years. */

@@ -1,4 +1,5 @@
 import { formatAmount } from './amount-text';
+import { groupBy } from './group-by';
 import { type Kurus, sum } from './money';
 import { Refusal } from './refusal';
 
@@ -41,6 +42,27 @@ export const ALLERGEN_NAMES: Record<Allergen, string> = {
 /** The KDV percentage that an item starts with. */
 export function defaultVatRate(alcohol: boolean): number {
   return alcohol ? 20 : 10;
+}
+
+interface Routed {
+  categoryId: string;
+  stationId: string | null;
+}
+
+function commonestStation(items: readonly Routed[]): string | null | undefined {
+  return [...groupBy(items, ({ stationId }) => stationId)].sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
+}
+
+/** A new item with no station would never reach the kitchen, so it takes its category's usual one, or the menu's. */
+export function usualStationIn(menu: {
+  items: readonly Routed[];
+  stations: readonly { id: string }[];
+}): (categoryId: string | undefined) => string | null {
+  const byCategory = new Map<string | undefined, string | null | undefined>();
+  for (const [id, items] of groupBy(menu.items, ({ categoryId }) => categoryId))
+    byCategory.set(id, commonestStation(items));
+  const overall = commonestStation(menu.items.filter(({ stationId }) => stationId)) ?? menu.stations[0]?.id;
+  return (categoryId) => (byCategory.has(categoryId) ? byCategory.get(categoryId) : overall) ?? null;
 }
 
 export interface Option {

@@ -1,6 +1,6 @@
 import { LIMITS, totalOf } from '@garson/domain';
 import { lineProblem, repeatLines } from './againstMenu';
-import { addLines, emptyCart, heldCourses, holdCourse, lineOf, PLAIN, replaceLine } from './cart';
+import { addLines, emptyCart, heldCourses, holdCourse, lineOf, replaceLine, usualChoices } from './cart';
 import { addressOf, findSpot, placeOfOrder } from './place';
 
 const half = { id: 'half', name: 'Yarım', priceDelta: -4_000 };
@@ -13,7 +13,7 @@ const kofte = {
   optionGroups: [{ name: 'Porsiyon', min: 0, max: 1, options: [half] }],
 };
 
-const line = (item, choices = {}) => lineOf(item, { ...PLAIN, ...choices });
+const line = (item, choices = {}) => lineOf(item, { ...usualChoices(item), ...choices });
 const cartOf = (...lines) => addLines(emptyCart('first', { tableId: 't1' }), lines);
 
 describe('a cart', () => {

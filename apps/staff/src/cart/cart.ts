@@ -33,7 +33,9 @@ export interface Cart {
   guestCount?: number | undefined;
 }
 
-export const PLAIN: Choices = { optionIds: [], qty: 1, note: '', course: 1 };
+export function usualChoices({ course }: MenuItem): Choices {
+  return { optionIds: [], qty: 1, note: '', course: course ?? 1 };
+}
 
 export function emptyCart(clientId: string, place: Place): Cart {
   return { clientId, place, lines: [], holds: {} };

@@ -126,6 +126,7 @@ export interface Schema extends PrintingSchema {
     name: string;
     price: Kurus;
     vatRate: number;
+    course: number | null;
     soldOut: Generated<boolean>;
     description: Generated<string>;
     photoId: string | null;

@@ -1,115 +1,103 @@
-import type { MenuItem, ParsedInput } from '@garson/contract';
-import { defaultVatRate, formatAmount } from '@garson/domain';
+import type { ParsedInput } from '@garson/contract';
+import { ALLERGENS, defaultVatRate, foldText } from '@garson/domain';
+import type { Updateable } from 'kysely';
 import { audit } from '../core/audit';
 import type { BranchWriting, Handlers } from '../core/context';
-import { found } from '../core/not-found';
-import { insertRows } from '../db/insert-rows';
-import { menuOf } from '../menu/menu';
+import type { Schema } from '../db/schema';
+import { findListed } from '../menu/listed';
+import { findItem, findItems, loadItems } from '../menu/menu';
+import { nextSort, reordered } from '../menu/order';
+import { releasePhotos, savePhoto } from '../photos/photos';
+import { archiveItems } from './archive';
+import { packItems, updateItems } from './bulk-items';
+import { changePrices } from './change-prices';
+import { itemChange, optionPrices } from './history';
+import { assertOrderable, saveOptionGroups } from './option-groups';
 
-type Changes = Omit<ParsedInput<'items.update'>, 'itemId' | 'clientId'>;
+type Fields = Omit<ParsedInput<'items.update'>, 'itemId' | 'clientId' | 'optionGroups'>;
 
-/** Writes the given fields of an item, whose category and station must be this branch's. */
-async function saveItem(
+/** The columns for the given fields. The category and station must be this branch's; a photo is stored. */
+async function columnsFor(
   context: BranchWriting,
-  itemId: string,
-  { allergens, optionGroups, ...fields }: Changes,
-): Promise<MenuItem> {
-  const { menu, itemsById } = await menuOf(context);
-  const before = found(itemsById.get(itemId), 'Ürün');
-  if (fields.categoryId)
-    found(
-      menu.categories.find(({ id }) => id === fields.categoryId),
-      'Kategori',
-    );
-  if (fields.stationId)
-    found(
-      menu.stations.find(({ id }) => id === fields.stationId),
-      'İstasyon',
-    );
-
-  await context.db
-    .updateTable('items')
-    .set({ ...fields, name: fields.name ?? before.name, allergens: allergens && JSON.stringify(allergens) })
-    .where('id', '=', itemId)
-    .execute();
-  if (optionGroups) await replaceOptions(context, before, optionGroups);
-  return before;
-}
-
-/** An option that stays keeps its id, so that carts and queued orders that name it still go through. */
-async function replaceOptions(
-  { db, branch, newId }: BranchWriting,
-  item: MenuItem,
-  groups: NonNullable<Changes['optionGroups']>,
-): Promise<void> {
-  const branchId = branch.id;
-  const keptIds = new Map(
-    item.optionGroups.flatMap((group) => group.options.map(({ id, name }) => [`${group.name}\n${name}`, id])),
-  );
-  await db
-    .deleteFrom('options')
-    .where('groupId', 'in', db.selectFrom('optionGroups').select('id').where('itemId', '=', item.id))
-    .execute();
-  await db.deleteFrom('optionGroups').where('itemId', '=', item.id).execute();
-
-  for (const [sort, { options, ...group }] of groups.entries()) {
-    const groupId = newId();
-    await db
-      .insertInto('optionGroups')
-      .values({ ...group, id: groupId, branchId, itemId: item.id, sort })
-      .execute();
-    const rows = options.map((option, position) => {
-      const key = `${group.name}\n${option.name}`;
-      const id = keptIds.get(key) ?? newId();
-      keptIds.delete(key);
-      return { ...option, id, branchId, groupId, sort: position };
-    });
-    await insertRows(db, 'options', rows);
-  }
+  { allergens, ingredients, photo, ...fields }: Fields,
+): Promise<Updateable<Schema['items']>> {
+  if (fields.categoryId) await findListed(context, 'categories', fields.categoryId);
+  if (fields.stationId) await findListed(context, 'stations', fields.stationId);
+  return {
+    ...fields,
+    allergens: allergens && JSON.stringify(ALLERGENS.filter((allergen) => allergens.includes(allergen))),
+    ingredients: ingredients === '' ? null : ingredients,
+    photoId: typeof photo === 'string' ? await savePhoto(context, photo) : photo,
+  };
 }
 
 export const itemHandlers = {
-  async 'items.create'(context, { clientId: _, ...fields }) {
-    const { db, branch } = context;
-    const { categoryId, name, price, alcohol = false } = fields;
-    const last = await db
-      .selectFrom('items')
-      .select('sort')
-      .where('branchId', '=', branch.id)
-      .orderBy('sort', 'desc')
-      .limit(1)
-      .executeTakeFirst();
-    const itemId = context.newId();
-    await db
+  'menu.changePrices': changePrices,
+
+  async 'items.create'(context, { clientId: _, optionGroups = [], ...fields }) {
+    const { categoryId, name, price, alcohol = false, vatRate = defaultVatRate(alcohol) } = fields;
+    assertOrderable(name, price, optionGroups);
+
+    const id = context.newId();
+    const columns = await columnsFor(context, fields);
+    const sort = await nextSort(context, 'items');
+    await context.db
       .insertInto('items')
-      .values({
-        id: itemId,
-        branchId: branch.id,
-        categoryId,
-        name,
-        price,
-        vatRate: defaultVatRate(alcohol),
-        sort: (last?.sort ?? 0) + 1,
-      })
+      .values({ ...columns, id, branchId: context.branch.id, categoryId, name, price, vatRate, sort })
       .execute();
-    await saveItem(context, itemId, fields);
+    await saveOptionGroups(context, [{ item: { id, optionGroups: [] }, groups: optionGroups }]);
     await audit(context, { action: 'menuChanged', amount: price, detail: `${name} eklendi` });
-    return { itemId };
+    return { itemId: id };
   },
 
-  async 'items.update'(context, { clientId: _, itemId, ...changes }) {
-    const before = await saveItem(context, itemId, changes);
-    const { price = before.price } = changes;
-    await audit(
-      context,
-      price === before.price
-        ? { action: 'menuChanged', detail: `${before.name} değiştirildi` }
-        : {
-            action: 'priceChanged',
-            amount: price,
-            detail: `${before.name}: ${formatAmount(before.price)} → ${formatAmount(price)}`,
-          },
-    );
+  async 'items.update'(context, { clientId: _, itemId, optionGroups, ...fields }) {
+    const item = await findItem(context, itemId);
+    const { name = item.name, price = item.price, categoryId = item.categoryId, vatRate = item.vatRate } = fields;
+    if (optionGroups || price !== item.price) assertOrderable(name, price, optionGroups ?? item.optionGroups);
+
+    const columns = await columnsFor(context, fields);
+    const sort = categoryId === item.categoryId ? undefined : await nextSort(context, 'items');
+    await context.db
+      .updateTable('items')
+      .set({ ...columns, name, sort })
+      .where('id', '=', itemId)
+      .execute();
+    if (optionGroups) await saveOptionGroups(context, [{ item, groups: optionGroups }]);
+    if (fields.photo !== undefined) await releasePhotos(context.db, [item.photoId]);
+    await audit(context, itemChange(item, { name, price, vatRate, optionGroups: optionGroups ?? item.optionGroups }));
+    return {};
+  },
+
+  async 'items.remove'(context, { itemId }) {
+    const item = await findItem(context, itemId);
+    await archiveItems(context, [item]);
+    await audit(context, { action: 'menuChanged', detail: `${item.name} menüden kaldırıldı` });
+    return {};
+  },
+
+  async 'items.reorder'(context, { categoryId, itemIds }) {
+    const category = await findListed(context, 'categories', categoryId);
+    const ids = reordered(await loadItems(context, { categoryId }), itemIds, 'Ürün');
+    await updateItems(context.db, context.branch.id, packItems(new Map(ids.map((id, sort) => [id, { sort }]))));
+    await audit(context, { action: 'menuChanged', detail: `${category.name}: ürünlerin sırası değişti` });
+    return {};
+  },
+
+  async 'items.applyOptionGroup'(context, { itemIds, group }) {
+    const regroupings = (await findItems(context, itemIds)).map((item) => {
+      const index = item.optionGroups.findIndex(({ name }) => foldText(name) === foldText(group.name));
+      const groups = [
+        ...item.optionGroups.map((own, at) => (at === index ? group : own)),
+        ...(index < 0 ? [group] : []),
+      ];
+      assertOrderable(item.name, item.price, groups);
+      return { item, groups };
+    });
+    await saveOptionGroups(context, regroupings);
+    await audit(context, {
+      action: 'menuChanged',
+      detail: `“${group.name}” seçenekleri ${regroupings.length} ürüne uygulandı: ${optionPrices([group])}`,
+    });
     return {};
   },
 } satisfies Partial<Handlers>;

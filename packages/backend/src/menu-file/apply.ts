@@ -1,45 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 import type { MenuFileItem } from '@garson/contract';
-import { defaultVatRate, foldText, Refusal } from '@garson/domain';
-import { sql } from 'kysely';
+import { defaultVatRate, Refusal } from '@garson/domain';
 import { audit } from '../core/audit';
-import type { BranchReading, Outside, Staged } from '../core/context';
-import { insertRows } from '../db/insert-rows';
-import { type ItemColumns, insertItems, packItems, updateItems } from './bulk-items';
+import type { Staged } from '../core/context';
+import { type ItemColumns, insertItems, packItems, updateItems } from '../items/bulk-items';
+import { insertMissing, type Matched, matchNames } from '../menu/listed';
+import { nextSort } from '../menu/order';
 
-interface Named {
-  ids: Map<string | null | undefined, string>;
-  /** What the branch lacks, for the end of its list. */
-  missing: { id: string; branchId: string; name: string; sort: number }[];
-}
-
-async function lookUp(
-  { db, branch, core }: BranchReading & Outside,
-  table: 'categories' | 'stations',
-  wanted: (string | null | undefined)[],
-): Promise<Named> {
-  const rows = await db
-    .selectFrom(table)
-    .select(['id', 'name', 'sort'])
-    .where('branchId', '=', branch.id)
-    .where('archivedAt', 'is', null)
-    .orderBy('sort', 'desc')
-    .execute();
-  const known = new Map(rows.map(({ id, name }) => [foldText(name), id]));
-  const { ids, missing }: Named = { ids: new Map(), missing: [] };
-  for (const name of new Set(wanted)) {
-    if (!name) continue;
-    const key = foldText(name);
-    const id = known.get(key) ?? core.env.newId();
-    if (!known.has(key))
-      missing.push({ id, branchId: branch.id, name, sort: (rows[0]?.sort ?? -1) + 1 + missing.length });
-    known.set(key, id);
-    ids.set(name, id);
-  }
-  return { ids, missing };
-}
-
-function columnsOf(item: Partial<MenuFileItem>, categories: Named, stations: Named): ItemColumns {
+function columnsOf(item: Partial<MenuFileItem>, categories: Matched, stations: Matched): ItemColumns {
   const { name, price, vatRate, description, ingredients, allergens, calories, alcohol, pork } = item;
   const categoryId = categories.ids.get(item.category);
   const stationId = item.station && stations.ids.get(item.station);
@@ -54,27 +22,26 @@ export const importMenu: Staged<'menu.import'> = {
   async prepare(outside, { plan: { menuVersion, added, changed } }) {
     await giveWay();
     const planned = [...added, ...changed];
-    const categories = await lookUp(
+    const { newId } = outside.core.env;
+    const categories = await matchNames(
       outside,
       'categories',
       planned.map(({ category }) => category),
+      newId,
     );
-    const stations = await lookUp(
+    const stations = await matchNames(
       outside,
       'stations',
       planned.map(({ station }) => station),
+      newId,
     );
-    const { firstSort } = await outside.db
-      .selectFrom('items')
-      .select(sql<number>`coalesce(max(sort) + 1, 0)`.as('firstSort'))
-      .where('branchId', '=', outside.branch.id)
-      .executeTakeFirstOrThrow();
+    const firstSort = await nextSort(outside, 'items');
 
     const newItems = new Map<string, ItemColumns>();
     for (const item of added) {
       const { alcohol = false, description = '', vatRate = defaultVatRate(alcohol) } = item;
       const defaults = { alcohol, description, vatRate, sort: firstSort + newItems.size };
-      newItems.set(outside.core.env.newId(), Object.assign(columnsOf(item, categories, stations), defaults));
+      newItems.set(newId(), Object.assign(columnsOf(item, categories, stations), defaults));
     }
     const inserts = packItems(newItems);
     const updates = packItems(new Map(changed.map((item) => [item.itemId, columnsOf(item, categories, stations)])));
@@ -89,12 +56,7 @@ export const importMenu: Staged<'menu.import'> = {
           'Önizlemeden sonra menü değişti. Hiçbir şey aktarılmadı; yeni önizlemeye bakıp yeniden deneyin.',
         );
       }
-      await insertRows(db, 'categories', categories.missing);
-      await insertRows(
-        db,
-        'stations',
-        stations.missing.map((station) => ({ ...station, hasScreen: true })),
-      );
+      await insertMissing(db, categories, stations);
       await insertItems(db, branch.id, inserts);
       if ((await updateItems(db, branch.id, updates)) !== changed.length) {
         throw new Refusal('notFound', 'Değiştirilecek ürünlerden biri bulunamadı.');

@@ -84,6 +84,14 @@ test('a bare price list updates items where they are, and a row can move one', a
   expect(items).toContainEqual({ ...r.item('Su'), categoryId: r.item('Künefe').categoryId });
 });
 
+test('a price below what an option takes off is a bad row', async () => {
+  const r = await restaurant();
+  expect(await preview(r, csv('Ürün;Fiyat', 'Adana;250', 'İskender;40'))).toMatchObject({
+    plan: null,
+    problems: [{ row: 3, message: 'İskender: “Yarım” seçilince fiyat sıfırın altına düşüyor: −₺110,00.' }],
+  });
+});
+
 test('an export imports back unchanged, and carries the menu to another branch', async () => {
   const blueprint = structuredClone(TEST_BUSINESS);
   const awkward = ['=1+1', '007', 'Toplam', '"Özel" <çay> & simit', '-'].map((name) => ({ name, price: 1234_56 }));

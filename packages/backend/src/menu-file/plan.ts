@@ -1,5 +1,5 @@
-import type { Menu, MenuFileItem, MenuImportPlan, MenuImportPreview, RowRemark } from '@garson/contract';
-import { foldText, groupBy } from '@garson/domain';
+import type { Menu, MenuFileItem, MenuImportPlan, MenuImportPreview, MenuItem, RowRemark } from '@garson/contract';
+import { foldText, groupBy, optionsProblem, usualStationIn } from '@garson/domain';
 import { columnTitle, FIELDS } from './columns';
 import type { MenuFile, PlacedItem } from './read';
 import { asFileItem, fieldText } from './shown';
@@ -8,7 +8,7 @@ import { cellText } from './table';
 /** Where new items go when the file names no category. */
 const DEFAULT_CATEGORY = 'Genel';
 
-type Existing = MenuFileItem & { itemId: string };
+type Existing = MenuFileItem & Pick<MenuItem, 'optionGroups'> & { itemId: string };
 
 const keyOf = ({ category, name }: { category: string | undefined; name: string }): string =>
   `${foldText(category ?? DEFAULT_CATEGORY)}\n${foldText(name)}`;
@@ -59,29 +59,28 @@ function pairRows(
   return { pairs, problems };
 }
 
-/** A new item with no station would never reach the kitchen, so it takes its category's usual one, or the menu's. */
-function usualStations(menu: Menu, existing: Existing[]): (category: string) => string | null {
-  const commonest = (items: Existing[]): string | null =>
-    [...groupBy(items, ({ station }) => station ?? null)].sort(([, a], [, b]) => b.length - a.length)[0]?.[0] ?? null;
-  const byCategory = new Map(
-    [...groupBy(existing, ({ category }) => category)].map(([category, items]) => [category, commonest(items)]),
-  );
-  const overall = commonest(existing.filter(({ station }) => station)) ?? menu.stations[0]?.name ?? null;
-  return (category) => (byCategory.has(category) ? (byCategory.get(category) ?? null) : overall);
+/** The name of a category's usual station. */
+function usualStations(menu: Menu): (category: string) => string | null {
+  const usualIn = usualStationIn(menu);
+  const categoryIds = new Map(menu.categories.map(({ id, name }) => [name, id]));
+  const stationNames = new Map<string | null, string>(menu.stations.map(({ id, name }) => [id, name]));
+  return (category) => stationNames.get(usualIn(categoryIds.get(category))) ?? null;
 }
 
 /** What importing the file would do to the menu. Items that the file leaves out are never touched. */
 export function planImport(file: MenuFile, menu: Menu, menuVersion: number): MenuImportPreview {
-  const existing = menu.items.map((item): Existing => ({ ...asFileItem(item, menu), itemId: item.id }));
-  const { pairs, problems: pairingProblems } = pairRows(file.items, existing);
-  const usualStation = usualStations(menu, existing);
+  const existing = menu.items.map(
+    (item): Existing => ({ ...asFileItem(item, menu), itemId: item.id, optionGroups: item.optionGroups }),
+  );
+  const { pairs, problems: menuProblems } = pairRows(file.items, existing);
+  const usualStation = usualStations(menu);
   const categories = spellings(menu.categories);
   const stations = spellings(menu.stations);
   const plan: MenuImportPlan = { menuVersion, added: [], changed: [] };
   const changes: MenuImportPreview['changes'] = [];
 
   for (const entry of file.items) {
-    const { sheet: _sheet, row: _row, ...given } = entry;
+    const { sheet, row, ...given } = entry;
     const current = pairs.get(entry);
     const category = categories.of(given.category ?? current?.category ?? DEFAULT_CATEGORY);
     const item = { ...given, category, station: given.station && stations.of(given.station) };
@@ -96,6 +95,8 @@ export function planImport(file: MenuFile, menu: Menu, menuVersion: number): Men
       return comparable(field, fieldText(item, field)) !== comparable(field, fieldText(current, field));
     });
     if (fields.length === 0) continue;
+    const problem = fields.includes('price') && optionsProblem(item.price, current.optionGroups);
+    if (problem) menuProblems.push({ sheet, row, message: `${current.name}: ${problem}` });
     plan.changed.push({ itemId: current.itemId, ...Object.fromEntries(fields.map((field) => [field, item[field]])) });
     changes.push({
       category: current.category,
@@ -108,8 +109,8 @@ export function planImport(file: MenuFile, menu: Menu, menuVersion: number): Men
     });
   }
 
-  const problems = [...groupBy([...file.problems, ...pairingProblems], ({ sheet }) => sheet).values()].flatMap(
-    (remarks) => remarks.sort((a, b) => a.row - b.row),
+  const problems = [...groupBy([...file.problems, ...menuProblems], ({ sheet }) => sheet).values()].flatMap((remarks) =>
+    remarks.sort((a, b) => a.row - b.row),
   );
   return {
     plan: problems.length > 0 ? null : plan,

@@ -1,6 +1,12 @@
 import type { Menu, MenuItem } from '@garson/contract';
 import { groupBy } from '@garson/domain';
 import type { BranchReading } from '../core/context';
+import { found } from '../core/not-found';
+import { anyOf } from '../db/any-of';
+import { inBranch } from '../items/bulk-items';
+import { listed } from './listed';
+
+type Branch = Pick<BranchReading, 'db' | 'branch'>;
 
 export interface IndexedMenu {
   menu: Menu;
@@ -13,70 +19,75 @@ export function menuOf(context: BranchReading): Promise<IndexedMenu> {
   return context.cached(loadMenu);
 }
 
-async function loadMenu({ db, branch }: BranchReading): Promise<IndexedMenu> {
-  const categories = await db
-    .selectFrom('categories')
-    .select(['id', 'name'])
-    .where('branchId', '=', branch.id)
-    .where('archivedAt', 'is', null)
-    .orderBy('sort')
-    .orderBy('id')
-    .execute();
-  const stations = await db
+export async function loadMenu(context: Branch): Promise<IndexedMenu> {
+  const categories = (await listed(context, 'categories')).map(({ id, name }) => ({ id, name }));
+  const stations = await context.db
     .selectFrom('stations')
     .select(['id', 'name', 'hasScreen'])
-    .where('branchId', '=', branch.id)
+    .where('branchId', '=', context.branch.id)
     .where('archivedAt', 'is', null)
     .orderBy('sort')
     .orderBy('id')
     .execute();
-  const itemRows = await db
-    .selectFrom('items')
-    .innerJoin('categories', 'categories.id', 'items.categoryId')
-    .select([
-      'items.id',
-      'items.name',
-      'categoryId',
-      'price',
-      'stationId',
-      'soldOut',
-      'vatRate',
-      'description',
-      'photoId',
-    ])
-    .select(['alcohol', 'allergens', 'pork', 'ingredients', 'calories'])
-    .where('items.branchId', '=', branch.id)
-    .where('items.archivedAt', 'is', null)
-    .orderBy('categories.sort')
-    .orderBy('categories.id')
-    .orderBy('items.sort')
-    .orderBy('items.id')
-    .execute();
-  const groups = await db
-    .selectFrom('optionGroups')
-    .select(['id', 'itemId', 'name', 'min', 'max'])
-    .where('branchId', '=', branch.id)
-    .orderBy('sort')
-    .execute();
-  const options = await db
-    .selectFrom('options')
-    .select(['id', 'groupId', 'name', 'priceDelta'])
-    .where('branchId', '=', branch.id)
-    .orderBy('sort')
-    .execute();
-
-  const groupsByItem = groupBy(groups, (group) => group.itemId);
-  const optionsByGroup = groupBy(options, (option) => option.groupId);
-  const items = itemRows.map((item) => ({
-    ...item,
-    optionGroups: (groupsByItem.get(item.id) ?? []).map(({ itemId: _, ...group }) => ({
-      ...group,
-      options: (optionsByGroup.get(group.id) ?? []).map(({ id, name, priceDelta }) => ({ id, name, priceDelta })),
-    })),
-  }));
+  const items = await loadItems(context);
   return {
     menu: { categories, stations, items },
     itemsById: new Map(items.map((item) => [item.id, item])),
     screenStationIds: new Set(stations.filter((station) => station.hasScreen).map(({ id }) => id)),
   };
+}
+
+/** A branch's items in their order on screen: all of them, one category's, or those of some ids. */
+export async function loadItems(
+  { db, branch }: Branch,
+  only?: { categoryId: string } | { itemIds: readonly string[] },
+): Promise<MenuItem[]> {
+  let onMenu = db.selectFrom('items').where('items.archivedAt', 'is', null);
+  onMenu =
+    only && 'itemIds' in only
+      ? onMenu.where('items.id', 'in', anyOf(only.itemIds)).where(inBranch(branch.id))
+      : onMenu.where('items.branchId', '=', branch.id);
+  if (only && 'categoryId' in only) onMenu = onMenu.where('categoryId', '=', only.categoryId);
+
+  const items = await onMenu
+    .innerJoin('categories', 'categories.id', 'items.categoryId')
+    .select(['items.id', 'items.name', 'categoryId', 'price', 'stationId', 'course', 'soldOut', 'vatRate'])
+    .select(['description', 'photoId', 'alcohol', 'allergens', 'pork', 'ingredients', 'calories'])
+    .orderBy('categories.sort')
+    .orderBy('categories.id')
+    .orderBy('items.sort')
+    .orderBy('items.id')
+    .execute();
+  const grouped = onMenu.innerJoin('optionGroups', 'optionGroups.itemId', 'items.id');
+  const groups = await grouped
+    .select(['optionGroups.id', 'itemId', 'optionGroups.name', 'min', 'max'])
+    .orderBy('optionGroups.sort')
+    .execute();
+  const options = await grouped
+    .innerJoin('options', 'options.groupId', 'optionGroups.id')
+    .select(['options.id', 'groupId', 'options.name', 'priceDelta'])
+    .orderBy('options.sort')
+    .execute();
+
+  const groupsByItem = groupBy(groups, (group) => group.itemId);
+  const optionsByGroup = groupBy(options, (option) => option.groupId);
+  return items.map((item) =>
+    Object.assign(item, {
+      optionGroups: (groupsByItem.get(item.id) ?? []).map(({ itemId: _, ...group }) => ({
+        ...group,
+        options: (optionsByGroup.get(group.id) ?? []).map(({ id, name, priceDelta }) => ({ id, name, priceDelta })),
+      })),
+    }),
+  );
+}
+
+export async function findItem(context: Branch, itemId: string): Promise<MenuItem> {
+  const [item] = await loadItems(context, { itemIds: [itemId] });
+  return found(item, 'Ürün');
+}
+
+/** Refuses unless every one of them is on this branch's menu. */
+export async function findItems(context: Branch, itemIds: readonly string[]): Promise<MenuItem[]> {
+  const items = await loadItems(context, { itemIds });
+  return found(items.length === new Set(itemIds).size ? items : undefined, 'Seçilen ürünlerden biri');
 }

@@ -14,10 +14,11 @@ export async function priceLines(
   const { itemsById } = await menuOf(context);
   const sold: SoldLine[] = [];
   for (const [index, line] of lines.entries()) {
-    const { itemId, qty, note = '', course = 1 } = line;
+    const { itemId, qty, note = '' } = line;
     const item = itemsById.get(itemId);
     if (!item) throw await removedItem(context, itemId, index);
     const { name, vatRate, stationId } = item;
+    const course = line.course ?? item.course ?? 1;
     sold.push({ itemId, name, vatRate, stationId, qty, note, course, ...priceLine(item, line, index) });
   }
   assertOrderWithinLimit(sold);

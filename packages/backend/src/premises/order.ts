@@ -3,7 +3,7 @@ import { reordered } from '../menu/order';
 
 export async function saveOrder(
   db: Db,
-  table: 'areas' | 'tables' | 'stations',
+  table: 'categories' | 'areas' | 'tables' | 'stations',
   rows: readonly { id: string; sort: number }[],
   wanted: readonly string[],
   what: string,

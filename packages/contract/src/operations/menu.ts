@@ -12,6 +12,8 @@ export const menuItem = z.object({
   price: money,
   /** Null for an item that skips the kitchen. */
   stationId: id.nullable(),
+  /** The course that it is ordered in unless the waiter says otherwise. Null means the first. */
+  course: z.int().nullable(),
   soldOut: z.boolean(),
   optionGroups: z.array(z.object({ id, name: z.string(), min: z.int(), max: z.int(), options: z.array(option) })),
   vatRate: z.int(),

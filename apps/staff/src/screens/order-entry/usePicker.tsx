@@ -1,6 +1,6 @@
 import type { Menu, MenuItem } from '@garson/contract';
 import { type ReactElement, useMemo, useState } from 'react';
-import { addLines, type CartLine, choicesOf, lineOf, PLAIN } from '../../cart/cart';
+import { addLines, type CartLine, choicesOf, lineOf, usualChoices } from '../../cart/cart';
 import type { CartHandle } from '../../cart/useCart';
 import { orderText } from '../../text/order';
 import { useToast } from '../../ui';
@@ -20,13 +20,13 @@ export function usePicker(handle: CartHandle, menu: Menu | undefined): [Picker, 
   const [draft, setDraft] = useState<ItemDraft | null>(null);
 
   const picker = useMemo((): Picker => {
-    const inspect = (item: MenuItem): void => setDraft({ item, choices: PLAIN });
+    const inspect = (item: MenuItem): void => setDraft({ item, choices: usualChoices(item) });
     return {
       handle,
       inspect,
       pick: (item) => {
         if (item.optionGroups.some(({ min }) => min > 0)) inspect(item);
-        else handle.change((cart) => addLines(cart, [lineOf(item, PLAIN)]));
+        else handle.change((cart) => addLines(cart, [lineOf(item, usualChoices(item))]));
       },
       edit: (line) => {
         const item = menu?.items.find(({ id }) => id === line.itemId);
