@@ -10,12 +10,14 @@ interface Props<Name extends CommandName> {
   warning: string;
   command: Name;
   input: Omit<Input<Name>, 'clientId'>;
+  /** In place of `onClose`, once the command has run. */
+  onDone?(): void;
   onClose(): void;
 }
 
 /** Asks before a command that cannot be undone, runs it, and closes once it is done. */
 export function ConfirmDialog<Name extends CommandName>(props: Props<Name>): ReactElement {
-  const { title, warning, input, onClose } = props;
+  const { title, warning, input, onClose, onDone = onClose } = props;
   const command = useCommand(props.command);
   return (
     <FormDialog
@@ -23,7 +25,7 @@ export function ConfirmDialog<Name extends CommandName>(props: Props<Name>): Rea
       title={title}
       submitLabel={title}
       commands={[command]}
-      onSubmit={() => command.mutate(input, { onSuccess: onClose })}
+      onSubmit={() => command.mutate(input, { onSuccess: onDone })}
       onClose={onClose}
     >
       <Text>{warning}</Text>
