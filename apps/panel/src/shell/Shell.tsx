@@ -5,6 +5,8 @@ import { Menu, WifiOff } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Redirect, Route, useLocation } from 'wouter';
 import { useOnline } from '../data/api';
+import { SetupReminder } from '../guide/SetupReminder';
+import { BackupWarning } from '../pages/backups/BackupWarning';
 import { useSession } from '../session/useSession';
 import { shellText as text } from '../text/shell';
 import { Navigation } from './Navigation';
@@ -63,6 +65,8 @@ export function Shell(): ReactElement {
             {text.offline}
           </Alert>
         )}
+        {can(user.role, 'manage') && <BackupWarning />}
+        <SetupReminder />
         {current ? (
           <PageBoundary key={`${current.path} ${branch.id}`}>
             <Route path={current.path} nest>

@@ -1,11 +1,14 @@
 import type { Permission } from '@garson/domain';
 import {
   ChartColumn,
+  ChefHat,
   DatabaseBackup,
   History,
+  LayoutGrid,
   type LucideIcon,
   Printer,
   Settings,
+  Store,
   TabletSmartphone,
   UserRound,
   UsersRound,
@@ -53,6 +56,20 @@ export const PAGES: PanelPage[] = [
     Page: page(async () => (await import('../pages/menu/MenuPage')).MenuPage),
   },
   {
+    path: '/masalar',
+    title: 'Masalar',
+    group: 'restaurant',
+    icon: LayoutGrid,
+    Page: page(async () => (await import('../pages/tables/TablesPage')).TablesPage),
+  },
+  {
+    path: '/istasyonlar',
+    title: 'İstasyonlar',
+    group: 'restaurant',
+    icon: ChefHat,
+    Page: page(async () => (await import('../pages/stations/StationsPage')).StationsPage),
+  },
+  {
     path: '/yazicilar',
     title: 'Yazıcılar',
     group: 'restaurant',
@@ -79,6 +96,14 @@ export const PAGES: PanelPage[] = [
     group: 'business',
     icon: Settings,
     Page: page(async () => (await import('../pages/settings/SettingsPage')).SettingsPage),
+  },
+  {
+    path: '/subeler',
+    title: 'Şubeler',
+    group: 'business',
+    icon: Store,
+    permission: 'own',
+    Page: page(async () => (await import('../pages/branches/BranchesPage')).BranchesPage),
   },
   {
     path: '/yedekler',
