@@ -38,13 +38,16 @@ test('each way of failing to start gets one clear line', SLOW, async () => {
 test('a business created beside a running server can sign in at once, and its code is then taken', SLOW, async () => {
   const data = scratch();
   const server = await start('serve', '--data', data);
-  const create = () =>
-    run('business', 'create', '--code', 'Deniz', '--name', 'Deniz Lokantası', '--tables', '3', '--data', data);
-  const [, password] = /garson +şifre: (\S+)/.exec((await create()).stdout);
+  const create = () => run('business', 'create', '--code', 'Deniz', '--name', 'Deniz Lokantası', '--data', data);
+  const [, password] = /Şifre: (\S+)/.exec((await create()).stdout);
 
-  const { token, user } = await server.post('/auth/login', { businessCode: 'DENİZ', username: 'garson', password });
-  const { areas } = await server.post('/api/floor.list', { branchId: user.branchIds[0] }, token);
-  expect(areas[0].tables.map(({ label }) => label)).toEqual(['Masa 1', 'Masa 2', 'Masa 3']);
+  const { token, user } = await server.post('/auth/login', { businessCode: 'DENİZ', username: 'patron', password });
+  expect(user.role).toBe('owner');
+  expect(await server.post('/api/setup.progress', { branchId: user.branchIds[0] }, token)).toEqual({
+    hasTables: false,
+    hasMenu: false,
+    hasStaff: false,
+  });
   expect(await create()).toMatchObject({ code: 1, stdout: '', stderr: expect.stringContaining('kullanılıyor') });
 });
 

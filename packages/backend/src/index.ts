@@ -1,7 +1,7 @@
 export { Backend } from './backend';
 export type * from './business/blueprint';
 export { createBusiness } from './business/create-business';
-export { issueSetupToken, newBusiness } from './business/first-run';
+export { hasBusiness, issueSetupToken, newBusiness } from './business/first-run';
 export type { Credentials } from './core/context';
 export { type Environment, systemEnvironment } from './core/environment';
 export { reviveRefusal } from './core/write-path';

@@ -1,73 +1,49 @@
-import { randomBytes, randomInt } from 'node:crypto';
-import { Backend, createBusiness, migrate, openDatabase, systemEnvironment, UnusableDatabase } from '@garson/backend';
-import { LIMITS } from '@garson/domain';
+import { randomBytes } from 'node:crypto';
+import { Backend, createBusiness, newBusiness, systemEnvironment } from '@garson/backend';
+import { businessCodeProblem, LIMITS, usernameProblem } from '@garson/domain';
 import { type Command, InvalidArgumentError } from 'commander';
-import { dataFolderOf, dataOption, ensureWritable } from '../data/data-folder';
-import { OperatorError } from '../operator-error';
-import { sourceOf } from '../serving/open-store';
+import { dataFolderOf, dataOption } from '../data/data-folder';
+import { withDatabase } from '../serving/open-store';
 
-const MAX_TABLES = 500;
-
-const ACCOUNTS = [
-  { username: 'patron', name: 'İşletme sahibi', role: 'owner' },
-  { username: 'mudur', name: 'Müdür', role: 'manager' },
-  { username: 'kasiyer', name: 'Kasiyer', role: 'cashier', discountLimitPct: 10 },
-  { username: 'garson', name: 'Garson', role: 'waiter' },
-  { username: 'mutfak', name: 'Mutfak', role: 'kitchen' },
-] as const;
-
-function parseName(typed: string): string {
-  const name = typed.trim();
-  if (name !== '' && name.length <= LIMITS.nameLength) return name;
-  throw new InvalidArgumentError(`1 ile ${LIMITS.nameLength} karakter arasında olmalı.`);
-}
-
-function parseTableCount(typed: string): number {
-  if (/^[1-9]\d*$/.test(typed) && Number(typed) <= MAX_TABLES) return Number(typed);
-  throw new InvalidArgumentError(`1 ile ${MAX_TABLES} arasında bir sayı yazın.`);
-}
-
-async function create({
-  code,
-  name,
-  tables,
-  data,
-}: {
+interface Options {
   code: string;
   name: string;
-  tables: number;
+  username: string;
   data?: string;
-}): Promise<void> {
-  const folder = dataFolderOf(data);
-  const source = sourceOf(folder);
-  if ('file' in source) ensureWritable(folder.path);
-  const users = ACCOUNTS.map((account) => ({
-    ...account,
-    password: randomBytes(6).toString('hex'),
-    pin: String(randomInt(100_000, 1_000_000)),
-  }));
-  const labels = Array.from({ length: tables }, (_, index) => `Masa ${index + 1}`);
-  const branch = {
-    name: 'Merkez',
-    areas: [{ name: 'Salon', tables: labels }],
-    stations: [{ name: 'Mutfak' }, { name: 'Bar' }],
-  };
+}
 
-  const database = await openDatabase(source);
-  try {
-    await migrate(database, 'real');
-    await createBusiness(new Backend(database, systemEnvironment()).core, { code, name, users, branches: [branch] });
-  } catch (error) {
-    throw error instanceof UnusableDatabase ? new OperatorError(error.message) : error;
-  } finally {
-    await database.close();
-  }
+function heldTo(problemOf: (value: string) => string | undefined): (typed: string) => string {
+  return (typed) => {
+    const value = typed.normalize('NFC').trim();
+    const problem = problemOf(value);
+    if (problem) throw new InvalidArgumentError(problem);
+    return value;
+  };
+}
+
+function nameProblem(name: string): string | undefined {
+  const fits = name !== '' && name.length <= LIMITS.nameLength;
+  return fits ? undefined : `1 ile ${LIMITS.nameLength} karakter arasında olmalı.`;
+}
+
+async function create({ code, name, username, data }: Options): Promise<void> {
+  const password = randomBytes(8).toString('hex');
+  const blueprint = newBusiness({
+    businessCode: code,
+    businessName: name,
+    ownerName: 'İşletme sahibi',
+    username,
+    password,
+  });
+  await withDatabase(
+    dataFolderOf(data),
+    (database) => createBusiness(new Backend(database, systemEnvironment()).core, blueprint),
+    'real',
+  );
   console.error(
-    'Şifreler ve PIN’ler bir daha gösterilmez; güvenli bir yere kaydedin. Menüyü /panel/ adresinden aktarın.',
+    'İşletme kuruldu. Sahibi /panel/ adresinden girip kuruluma devam edebilir. Şifre bir daha gösterilmez.',
   );
-  console.log(
-    users.map(({ username, password, pin }) => `${username.padEnd(8)} şifre: ${password}  PIN: ${pin}`).join('\n'),
-  );
+  console.log(`İşletme kodu: ${code}\nKullanıcı adı: ${username}\nŞifre: ${password}`);
 }
 
 export function addBusinessCommand(program: Command): void {
@@ -75,10 +51,10 @@ export function addBusinessCommand(program: Command): void {
     .command('business')
     .description('işletmelerle çalışır')
     .command('create')
-    .description('masaları ve her rol için bir hesabı olan yeni bir işletme kurar')
-    .requiredOption('--code <kod>', 'girişte yazılacak işletme kodu', parseName)
-    .requiredOption('--name <ad>', 'işletmenin adı', parseName)
-    .option('--tables <sayı>', 'masa sayısı', parseTableCount, 20)
+    .description('yeni bir işletme ve sahibinin hesabını açar')
+    .requiredOption('--code <kod>', 'girişte yazılacak işletme kodu', heldTo(businessCodeProblem))
+    .requiredOption('--name <ad>', 'işletmenin adı', heldTo(nameProblem))
+    .option('--username <ad>', 'işletme sahibinin kullanıcı adı', heldTo(usernameProblem), 'patron')
     .addOption(dataOption())
     .action(create);
 }

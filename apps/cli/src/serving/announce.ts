@@ -1,19 +1,20 @@
-import type { Backend } from '@garson/backend';
+import { type Backend, issueSetupToken } from '@garson/backend';
 import type { DataKind } from '../data/data-folder';
-import { DEMO_ACCOUNTS } from '../demo';
 import { qrCodeOf } from './address';
-import { hasBusiness } from './first-start';
 
 /** Tells the person at the terminal where the server is, and how to get in. */
 export async function announce(kind: DataKind, { core }: Backend, lan: boolean): Promise<void> {
   const address = core.env.publicUrl();
-  if (!(await hasBusiness(core.database)))
-    console.error('Henüz bir işletme yok. Kurmak için: garson-pos business create --code KOD --name AD');
+  const setupToken = await issueSetupToken(core);
+  // A browser sends no fragment, so the token reaches no proxy's log.
+  const setupLink = setupToken && `${address}/panel/kurulum#${setupToken}`;
   console.log(
     [
       `Garson POS: ${address}`,
-      ...(kind === 'demo' ? [DEMO_ACCOUNTS] : []),
-      ...(lan ? [await qrCodeOf(address)] : []),
+      ...(kind === 'demo' ? [(await import('../demo')).DEMO_ACCOUNTS] : []),
+      ...(setupLink ? [`Kurulum bağlantısı: ${setupLink}`] : []),
+      ...(lan ? [await qrCodeOf(setupLink ?? address)] : []),
     ].join('\n'),
   );
+  if (setupLink) console.error('İşletmenizi kurmak için bu bağlantıyı açın. Tek kullanımlıktır; kimseyle paylaşmayın.');
 }

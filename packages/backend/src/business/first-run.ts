@@ -1,9 +1,12 @@
 import type { Result } from '@garson/contract';
-import { Refusal } from '@garson/domain';
+import { can, Refusal } from '@garson/domain';
 import type { Handlers } from '../core/context';
 import type { Core } from '../core/core';
 import { hashToken } from '../core/secrets';
 import type { Db } from '../db/schema';
+import { menuOf } from '../menu/menu';
+import { loadTables } from '../premises/tables';
+import { loadAccounts } from '../users/accounts';
 import type { BusinessBlueprint } from './blueprint';
 import { createBusiness } from './create-business';
 import { emptyBranch } from './insert-branch';
@@ -32,13 +35,13 @@ export function newBusiness({
   };
 }
 
-async function isClaimed(db: Db): Promise<boolean> {
+export async function hasBusiness(db: Db): Promise<boolean> {
   return (await db.selectFrom('businesses').select('id').limit(1).executeTakeFirst()) !== undefined;
 }
 
 /** The token of a new first-run link, which ends any earlier one. An install that has a business gets none. */
 export async function issueSetupToken({ database, env }: Core): Promise<string | undefined> {
-  if (await isClaimed(database.db)) return undefined;
+  if (await hasBusiness(database.db)) return undefined;
   const token = env.newToken();
   await database.db
     .updateTable('installation')
@@ -49,7 +52,7 @@ export async function issueSetupToken({ database, env }: Core): Promise<string |
 
 async function stateOf(db: Db, setupToken: string): Promise<Result<'setup.check'>['state']> {
   const { setupTokenHash } = await db.selectFrom('installation').select('setupTokenHash').executeTakeFirstOrThrow();
-  if (await isClaimed(db)) return 'claimed';
+  if (await hasBusiness(db)) return 'claimed';
   return setupTokenHash === hashToken(setupToken) ? 'open' : 'stale';
 }
 
@@ -70,8 +73,19 @@ export const firstRunHandlers = {
         .set({ setupTokenHash: null })
         .where('setupTokenHash', '=', hashToken(setupToken))
         .executeTakeFirstOrThrow();
-      if (!numUpdatedRows || (await isClaimed(db))) throw spent();
+      if (!numUpdatedRows || (await hasBusiness(db))) throw spent();
     });
     return {};
+  },
+
+  async 'setup.progress'(context) {
+    const accounts = await loadAccounts(context.db, context.business.id);
+    return {
+      hasTables: (await loadTables(context)).length > 0,
+      hasMenu: (await menuOf(context)).menu.items.length > 0,
+      hasStaff: accounts.some(
+        ({ role, active, branchIds }) => active && !can(role, 'own') && branchIds.includes(context.branch.id),
+      ),
+    };
   },
 } satisfies Partial<Handlers>;

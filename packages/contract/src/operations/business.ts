@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { businessCode, newPassword, username } from '../account-fields';
-import { action, command } from '../define';
+import { action, command, query } from '../define';
 import { id, name, nothing, secret } from '../fields';
 
 /** The zone's usual spelling, or nothing. */
@@ -33,6 +33,14 @@ export const business = {
       password: newPassword,
     }),
     result: nothing,
+  }),
+  'setup.progress': query({
+    summary: 'How far a branch is from taking its first order.',
+    access: 'manage',
+    branchFrom: ['branchId'],
+    live: 'setup',
+    input: z.object({ branchId: id }),
+    result: z.object({ hasTables: z.boolean(), hasMenu: z.boolean(), hasStaff: z.boolean() }),
   }),
   'business.update': command({
     summary: "Change the business's name or time zone.",
