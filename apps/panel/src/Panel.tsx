@@ -1,10 +1,13 @@
-import { type ReactElement, useState } from 'react';
-import { Router } from 'wouter';
+import { lazy, type ReactElement, useState } from 'react';
+import { Route, Router, Switch } from 'wouter';
 import { ServerProvider } from './data/ServerProvider';
+import { Entrance } from './guide/Entrance';
 import { SessionProvider } from './session/SessionProvider';
-import { SignIn } from './session/SignIn';
 import { useToken } from './session/useToken';
+import { PageBoundary } from './shell/PageBoundary';
 import { Shell } from './shell/Shell';
+
+const Guide = lazy(async () => ({ default: (await import('./guide/Guide')).Guide }));
 
 export function Panel(): ReactElement {
   const { token, forget } = useToken();
@@ -22,10 +25,19 @@ export function Panel(): ReactElement {
       >
         {token ? (
           <SessionProvider>
-            <Shell />
+            <Switch>
+              <Route path="/kurulum" nest>
+                <PageBoundary>
+                  <Guide />
+                </PageBoundary>
+              </Route>
+              <Route>
+                <Shell />
+              </Route>
+            </Switch>
           </SessionProvider>
         ) : (
-          <SignIn notice={notice} />
+          <Entrance notice={notice} />
         )}
       </ServerProvider>
     </Router>

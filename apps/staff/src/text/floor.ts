@@ -18,6 +18,7 @@ export const floorText = {
   ready: (count: number): string => `${count} ürün hazır`,
   readyAlert: (place: string): string => `${place}: servise hazır`,
   empty: 'Masa tanımlı değil — web panelinden ekleyin',
+  emptyDetail: 'Yönetim panelinde Masalar sayfasını açın. Eklenen masalar burada hemen görünür.',
   noneMine: 'Açık masanız yok',
   noneMineDetail: 'İlk siparişini aldığınız ya da size devredilen masalar burada görünür.',
   showAll: 'Tüm masaları göster',

@@ -1,47 +1,76 @@
-import { Button, Checkbox, Stack, TagsInput, Text } from '@mantine/core';
-import { useForm } from '@mantine/form';
-import type { ReactElement } from 'react';
+import type { ManagedBranch } from '@garson/contract';
+import { can } from '@garson/domain';
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { type ReactElement, useState } from 'react';
+import { Link } from 'wouter';
 import { useCommand } from '../../data/useCommand';
+import { useLive } from '../../data/useLive';
 import { useSession } from '../../session/useSession';
+import { commonText } from '../../text/common';
 import { settingsText as text } from '../../text/settings';
 import { Page } from '../../ui/Page';
 import { Problem } from '../../ui/Problem';
+import { Waiting } from '../../ui/Waiting';
+import { BranchFields, BusinessFields, type BusinessSettings } from './SettingsFields';
+import classes from './settings.module.css';
 
 export function SettingsPage(): ReactElement {
   const { branch } = useSession();
-  const { mealCardBrands, quickNotes, holdLaterCourses } = branch;
-  const form = useForm({ initialValues: { mealCardBrands, quickNotes, holdLaterCourses } });
-  const save = useCommand('branches.update');
+  const query = useLive('branches.list', {});
+  const stored = query.data?.branches.find(({ id }) => id === branch.id);
+  const guide = (
+    <Button component={Link} href="~/panel/kurulum" variant="default">
+      {text.guide}
+    </Button>
+  );
   return (
-    <Page title={text.title}>
-      <Stack maw={640}>
-        <TagsInput
-          size="md"
-          label={text.mealCardBrands}
-          description={text.listHint}
-          {...form.getInputProps('mealCardBrands')}
-        />
-        <TagsInput
-          size="md"
-          label={text.quickNotes}
-          description={text.listHint}
-          {...form.getInputProps('quickNotes')}
-        />
-        <Checkbox
-          size="md"
-          label={text.holdLaterCourses}
-          {...form.getInputProps('holdLaterCourses', { type: 'checkbox' })}
-        />
-        <Button
-          size="md"
-          loading={save.isPending}
-          onClick={() => save.mutate({ branchId: branch.id, ...form.values }, { onSuccess: () => form.resetDirty() })}
-        >
-          {text.save}
-        </Button>
-        <Problem error={save.error} />
-        {save.isSuccess && !form.isDirty() && <Text role="status">{text.saved}</Text>}
-      </Stack>
+    <Page title={text.title} intro={text.intro(branch.name)} actions={guide}>
+      {stored ? <SettingsForm stored={stored} /> : <Waiting query={query} />}
     </Page>
+  );
+}
+
+const isEmpty = (edits: object): boolean => Object.keys(edits).length === 0;
+
+/** It holds only what was edited, so saving never undoes what a colleague changed meanwhile. */
+function SettingsForm({ stored }: { stored: ManagedBranch }): ReactElement {
+  const { user, business } = useSession();
+  const saveBranch = useCommand('branches.update');
+  const saveBusiness = useCommand('business.update');
+  const [branchEdits, setBranchEdits] = useState<Partial<ManagedBranch>>({});
+  const [businessEdits, setBusinessEdits] = useState<Partial<BusinessSettings>>({});
+  const isDirty = !isEmpty(branchEdits) || !isEmpty(businessEdits);
+  const isSaving = saveBranch.isPending || saveBusiness.isPending;
+
+  function save(): void {
+    saveBranch.mutate({ branchId: stored.id, ...branchEdits }, { onSuccess: () => setBranchEdits({}) });
+    if (!isEmpty(businessEdits)) saveBusiness.mutate(businessEdits, { onSuccess: () => setBusinessEdits({}) });
+  }
+
+  return (
+    <Stack gap={24} maw={680}>
+      <Stack gap={24} inert={isSaving}>
+        <BranchFields
+          values={{ ...stored, ...branchEdits }}
+          onEdit={(edit) => setBranchEdits((edits) => ({ ...edits, ...edit }))}
+        />
+        {can(user.role, 'own') && (
+          <BusinessFields
+            code={business.code}
+            values={{ ...business, ...businessEdits }}
+            onEdit={(edit) => setBusinessEdits((edits) => ({ ...edits, ...edit }))}
+          />
+        )}
+      </Stack>
+      <Stack gap={8} className={classes.saveBar}>
+        <Problem error={saveBranch.error ?? saveBusiness.error} />
+        <Group wrap="nowrap">
+          <Button flex="none" loading={isSaving} onClick={save}>
+            {commonText.save}
+          </Button>
+          <Text role="status">{isDirty ? text.unsaved : saveBranch.isSuccess && text.saved}</Text>
+        </Group>
+      </Stack>
+    </Stack>
   );
 }

@@ -75,7 +75,8 @@ function Tables({ floor, onOpen }: { floor: Floor; onOpen: (place: Place) => voi
   const orders = useOutbox().orders.filter(({ branchId }) => branchId === branch.id);
   const unsent = unsentByPlace(floor, useDraftPlaces(), orders);
   const groups = groupsOf(floor, unsent);
-  if (groups.length === 0) return <EmptyState icon={LayoutGrid} title={floorText.empty} />;
+  if (groups.length === 0)
+    return <EmptyState icon={LayoutGrid} title={floorText.empty} detail={floorText.emptyDetail} />;
 
   const filters = [{ id: ALL, name: floorText.all }, { id: MINE, name: floorText.mine }, ...groups];
   // The takeaways' chip leaves with the last of them.

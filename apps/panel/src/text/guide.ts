@@ -1,0 +1,70 @@
+export const claimText = {
+  title: 'Garson POS’a hoş geldiniz',
+  intro: 'Beş kısa adımda ilk siparişinizi almaya hazır olacaksınız. Önce işletmenizi ve kendi hesabınızı açalım.',
+  businessName: 'İşletme adı',
+  businessCode: 'İşletme kodu',
+  businessCodeHint: 'Siz ve personeliniz girişte bu kodu yazacaksınız. Sonradan değişmez.',
+  ownerName: 'Adınız',
+  username: 'Kullanıcı adı',
+  password: 'Şifre',
+  passwordHint: (length: number): string => `En az ${length} karakter.`,
+  passwordAgain: 'Şifre (tekrar)',
+  passwordsDiffer: 'İki şifre aynı değil.',
+  required: 'Bu alanı doldurun.',
+  submit: 'İşletmeyi kur',
+
+  linkNeeded: 'Kurulum bağlantısı gerekli',
+  linkStale: 'Bu bağlantı eksik kopyalanmış ya da sunucu yeniden başladığı için eskimiş.',
+  findLink: 'Garson POS’u başlattığınız pencerede “Kurulum bağlantısı” yazan son satırı bulun ve o adresi açın.',
+  alreadyClaimed: 'İşletme kuruldu. Devam etmek için giriş yapın.',
+};
+
+export const guideText = {
+  title: 'Kurulum',
+  steps: 'Kurulum adımları',
+  done: 'tamamlandı',
+  back: 'Geri',
+  next: 'Devam',
+  skip: 'Şimdilik geç',
+  finish: 'Kurulumu bitir',
+  toPanel: 'Panele dön',
+
+  business: { name: 'İşletme' },
+  tables: {
+    name: 'Masalar',
+    title: 'Masalarınızı ekleyin',
+    intro: 'Her bölge için masaları tek seferde açın. Sonradan Masalar sayfasından değiştirebilirsiniz.',
+  },
+  menu: {
+    name: 'Menü',
+    title: 'Menünüzü ekleyin',
+    intro: 'Size en kolay gelen yolu seçin. Fotoğraf, porsiyon ve alerjenleri sonradan Menü sayfasından eklersiniz.',
+    how: 'Menü nasıl eklensin?',
+    file: 'Excel’den aktar',
+    typing: 'Kendim yazayım',
+    sample: 'Örnek menüyle başla',
+    copy: 'Başka şubeden kopyala',
+    count: (count: number): string => `Menünüzde ${count} ürün var.`,
+    sampleIntro:
+      'Çorbadan tatlıya bir lokanta menüsü eklenir; içecekler Bar istasyonuna gider. Servise başlamadan önce fiyatları ve açıklamaları kendinize göre düzeltin.',
+    sampleNeedsEmpty: 'Örnek menü yalnızca boş bir menüye eklenebilir.',
+    sampleAdded: 'Örnek menü eklendi. Fiyatları Menü sayfasından düzeltebilirsiniz.',
+    withAlcohol: 'Alkollü içecekler de eklensin',
+    addSample: 'Örnek menüyü ekle',
+    chooseBranch: 'Şube seç',
+  },
+  staff: {
+    name: 'Personel',
+    title: 'Personelinizi ekleyin',
+    intro: 'Her garsona, kasiyere ve mutfağa ayrı bir hesap açın; kimin ne yaptığı raporlarda görünür.',
+  },
+  devices: {
+    name: 'Cihazlar',
+    title: 'Cihazları bağlayın',
+    intro: 'Garsonların telefonunda ve mutfaktaki tablette uygulamayı açın. İlk siparişi almaya hazırsınız.',
+  },
+
+  noTables: 'Bu şubede henüz masa yok.',
+  noMenu: 'Bu şubenin menüsü henüz boş.',
+  resume: 'Kuruluma devam et',
+};
