@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Backend } from '@garson/backend';
 import { type ClientMessage, clientMessage, type ServerMessage } from '@garson/contract';
-import { LIMITS, Refusal } from '@garson/domain';
+import { LIMITS, patchBetween, Refusal } from '@garson/domain';
 import type { WebSocket } from 'ws';
 
 export const HEARTBEAT_MS = 3000;
@@ -27,6 +27,8 @@ export class LiveSocket {
   private readonly onSignedIn: (token: string) => void;
   private readonly subscriptions = new Map<SubscriptionId, () => void>();
   private readonly unsent = new Map<SubscriptionId, string>();
+  /** The last result sent to each subscription that asked for patches. */
+  private readonly sent = new Map<SubscriptionId, string>();
   private token: string | undefined;
   /** Messages are handled in order, so that a subscription may follow `auth` without waiting. */
   private queue = Promise.resolve();
@@ -120,11 +122,11 @@ export class LiveSocket {
       case 'unsubscribe':
         return this.unsubscribe(message.id);
       case 'subscribe':
-        return this.subscribe(message.id, message.query, message.input);
+        return this.subscribe(message);
     }
   }
 
-  private async subscribe(id: SubscriptionId, query: string, input: unknown): Promise<void> {
+  private async subscribe({ id, query, input, patches }: Extract<ClientMessage, { type: 'subscribe' }>): Promise<void> {
     this.unsubscribe(id);
     if (this.subscriptions.size >= LIMITS.subscriptionsPerSocket) {
       throw new Refusal('tooManyRequests', `Bir bağlantıda en çok ${LIMITS.subscriptionsPerSocket} sorgu izlenebilir.`);
@@ -145,11 +147,13 @@ export class LiveSocket {
       },
     );
     this.subscriptions.set(id, stop);
+    if (patches) this.sent.set(id, '');
   }
 
   private unsubscribe(id: SubscriptionId): void {
     this.subscriptions.get(id)?.();
     this.subscriptions.delete(id);
+    this.sent.delete(id);
     this.unsent.delete(id);
   }
 
@@ -161,7 +165,17 @@ export class LiveSocket {
     for (const [id, json] of this.unsent) {
       if (this.socket.bufferedAmount > SLOW_BYTES) return;
       this.unsent.delete(id);
+      this.sendResult(id, json);
+    }
+  }
+
+  private sendResult(id: SubscriptionId, json: string): void {
+    const before = this.sent.get(id);
+    if (before === undefined) {
       this.write(`{"type":"result","id":${JSON.stringify(id)},"data":${json}}`);
+    } else {
+      this.sent.set(id, json);
+      this.send({ type: 'patch', id, ...patchBetween(before, json) });
     }
   }
 

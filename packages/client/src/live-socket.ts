@@ -1,5 +1,5 @@
 import type { ClientMessage, ServerMessage, Watcher } from '@garson/contract';
-import { Refusal } from '@garson/domain';
+import { patched, Refusal, type TextPatch } from '@garson/domain';
 import type { Platform, Socket } from './platform';
 
 /** The server speaks every three seconds, so this much silence is two missed heartbeats. */
@@ -35,6 +35,8 @@ interface Subscription {
 export class LiveSocket implements Connection {
   private readonly options: LiveSocketOptions;
   private readonly subscriptions = new Map<string | number, Subscription>();
+  /** The JSON of each subscription's last result on this socket, which the next patch applies to. */
+  private readonly results = new Map<string | number, string>();
   private readonly listeners = new Set<(online: boolean) => void>();
   private phase: 'unused' | 'opening' | 'open' | 'probing' | 'resting' | 'closed' = 'unused';
   private socket: Socket | undefined;
@@ -67,8 +69,9 @@ export class LiveSocket implements Connection {
     const id = ++this.lastId;
     this.subscriptions.set(id, subscription);
     if (this.phase === 'unused') this.connect();
-    this.send({ type: 'subscribe', id, query: subscription.query, input: subscription.input });
+    this.ask(id, subscription);
     return () => {
+      this.results.delete(id);
       if (this.subscriptions.delete(id)) this.send({ type: 'unsubscribe', id });
     };
   }
@@ -95,7 +98,11 @@ export class LiveSocket implements Connection {
   private greet(): void {
     this.phase = 'open';
     if (this.options.token) this.send({ type: 'auth', token: this.options.token });
-    for (const [id, { query, input }] of this.subscriptions) this.send({ type: 'subscribe', id, query, input });
+    for (const [id, subscription] of this.subscriptions) this.ask(id, subscription);
+  }
+
+  private ask(id: string | number, { query, input }: Subscription): void {
+    this.send({ type: 'subscribe', id, query, input, patches: true });
   }
 
   private receive(message: ServerMessage): void {
@@ -105,7 +112,16 @@ export class LiveSocket implements Connection {
     if (message.type === 'heartbeat') this.options.onServerTime(message.now);
     this.setOnline(true);
     if (message.type === 'result') this.subscriptions.get(message.id)?.watcher.next(message.data);
+    if (message.type === 'patch') this.patch(message.id, message);
     if (message.type === 'error') this.refuse(message.id, new Refusal(message.code, message.message));
+  }
+
+  private patch(id: string | number, patch: TextPatch): void {
+    const subscription = this.subscriptions.get(id);
+    if (!subscription) return;
+    const json = patched(this.results.get(id) ?? '', patch);
+    this.results.set(id, json);
+    subscription.watcher.next(JSON.parse(json));
   }
 
   private refuse(id: string | number | undefined, refusal: Refusal): void {
@@ -128,6 +144,7 @@ export class LiveSocket implements Connection {
   private dropSocket(): void {
     const { socket } = this;
     this.socket = undefined;
+    this.results.clear();
     socket?.close();
   }
 

@@ -19,6 +19,7 @@ export * from './printing';
 export * from './printing-names';
 export * from './refusal';
 export * from './report';
+export * from './report-names';
 export * from './repricing';
 export * from './roles';
 export * from './service';
