@@ -64,15 +64,11 @@ export function assertGuestQuantities(lines: readonly { qty: number }[]): void {
 }
 
 /** Alcohol stays on the guest's menu, but is ordered from a waiter unless the branch allows it by QR. */
-export function assertGuestMayOrder(
+export function waiterOnlyRefusal(
   item: { name: string; alcohol: boolean },
   branch: { qrAlcohol: boolean },
-  lineIndex: number,
-): void {
-  if (isWaiterOnly(item, branch))
-    throw new Refusal('waiterOnly', `${item.name} yalnızca garsondan istenebilir.`, lineIndex);
-}
-
-export function isWaiterOnly(item: { alcohol: boolean }, branch: { qrAlcohol: boolean }): boolean {
-  return item.alcohol && !branch.qrAlcohol;
+  lineIndex?: number,
+): Refusal | null {
+  if (!item.alcohol || branch.qrAlcohol) return null;
+  return new Refusal('waiterOnly', `${item.name} yalnızca garsondan istenebilir.`, lineIndex);
 }

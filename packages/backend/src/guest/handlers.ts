@@ -1,4 +1,4 @@
-import { assertGuestMayOrder, assertGuestQuantities, Refusal } from '@garson/domain';
+import { assertGuestQuantities, Refusal, waiterOnlyRefusal } from '@garson/domain';
 import type { Handlers } from '../core/context';
 import { menuOf } from '../menu/menu';
 import { priceLines } from '../orders/lines';
@@ -20,7 +20,8 @@ export const guestHandlers = {
     const { itemsById } = await menuOf(context);
     for (const [index, { itemId }] of lines.entries()) {
       const item = itemsById.get(itemId);
-      if (item) assertGuestMayOrder(item, branch, index);
+      const refusal = item && waiterOnlyRefusal(item, branch, index);
+      if (refusal) throw refusal;
     }
 
     const orderId = context.newId();

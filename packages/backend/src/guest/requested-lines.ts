@@ -3,5 +3,5 @@ import { times } from '@garson/domain';
 import type { SoldLine } from '../db/schema';
 
 export function showRequested({ name, qty, options, note, unitPrice }: SoldLine): RequestedLine {
-  return { name, qty, options: options.map((option) => option.name), note, total: times(unitPrice, qty) };
+  return { name, qty, options, note, total: times(unitPrice, qty) };
 }

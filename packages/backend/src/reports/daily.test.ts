@@ -129,22 +129,9 @@ describe("a day's report", () => {
 
   test('counts rejected orders apart, and pending ones not at all', async () => {
     const r = await restaurant();
-    const { now } = r.clock;
-    const guestOrder = {
-      branchId: r.branchId,
-      tableId: r.table('T2').id,
-      source: 'qr',
-      takenAt: now,
-      createdAt: now,
-      businessDate: '2027-01-08',
-    };
-    await r.db
-      .insertInto('orders')
-      .values([
-        { ...guestOrder, id: 'rejected', clientId: 'a', status: 'rejected', decidedAt: now },
-        { ...guestOrder, id: 'pending', clientId: 'b', status: 'pending', decidedAt: null },
-      ])
-      .execute();
+    const { orderId } = await r.guestOrder('T2', 'Adana');
+    await r.garson.call('orders.reject', { orderId, reasonId: 'nobodyThere' });
+    await r.guestOrder('T2', 'Pilav');
     await r.order('T1', 'Çay');
 
     expect(await daily(r)).toMatchObject({ orderCount: 1, rejectedCount: 1, cancelledCount: 0 });

@@ -2,7 +2,7 @@ import { GUEST_LIMITS, GUEST_STAGES, ORDER_STATUSES, REQUEST_TYPES } from '@gars
 import { z } from 'zod';
 import { command, query } from '../define';
 import { clientId, id, money, time } from '../fields';
-import { menuItem } from './menu';
+import { menuItem, option } from './menu';
 import { orderLines } from './orders';
 
 const tableToken = id;
@@ -35,7 +35,7 @@ const guestMenu = z.object({
 export const requestedLine = z.object({
   name: z.string(),
   qty: z.int(),
-  options: z.array(z.string()),
+  options: z.array(option),
   note: z.string(),
   total: money,
 });
