@@ -1,0 +1,90 @@
+import { createHash } from 'node:crypto';
+import { audit } from './audit/audit';
+import { readBooks } from './audit/books';
+import { type Entry, Ledger } from './audit/ledger';
+import { watchRearranging } from './audit/rearranging';
+import { checkConverged } from './convergence';
+import { reactivateStaff, setUpRestaurant, signInOwner } from './restaurant';
+import { Service } from './service';
+import { LONGEST_FLIGHT_MS } from './world/link';
+import { type Probe, Server } from './world/server';
+import { CALM, createWorld, drawWeather, takeOverTimers, type World } from './world/world';
+
+const COMMANDS_PER_NIGHT = 500;
+const LAST_COMMANDS = 6;
+
+/** One runs through midnight, and one through the turn of the business day. */
+const RUSHES = ['08T19:00:00', '08T21:00:00', '08T23:59:50', '09T04:59:45', '09T12:00:00'].map((time) =>
+  Date.parse(`2027-01-${time}+03:00`),
+);
+
+const HOUR_MS = 3_600_000;
+/** Long enough for the slowest message to arrive, and for the outbox's longest rest to end after it. */
+const HEALING_MS = LONGEST_FLIGHT_MS + 90_000;
+/** Long enough for a command that needs a manager's PIN, and for a device that it signs out to come back. */
+const SETTLING_MS = 30_000;
+
+export interface Night {
+  /** Every command that somebody asked for, with its answer. */
+  entries: Entry[];
+  /** Of those, of the stored rows, and of the time that it all took. */
+  fingerprint: string;
+}
+
+async function story(world: World, server: Server): Promise<Night> {
+  const { random, timeline } = world;
+  await server.install();
+  const restaurant = await setUpRestaurant(server.backend, random);
+  const ledger = new Ledger(() => timeline.now());
+  const service = new Service({ world, server, ledger, restaurant });
+
+  world.weather = drawWeather(random);
+  for (const [index, startsAt] of RUSHES.entries()) {
+    timeline.skipTo(startsAt);
+    await service.rush((COMMANDS_PER_NIGHT * (index + 1)) / RUSHES.length);
+  }
+
+  world.weather = CALM;
+  server.start();
+  for (const { link } of service.devices) link.cut(0);
+  await timeline.sleep(HEALING_MS);
+  const owner = await signInOwner(server.backend, restaurant);
+  await reactivateStaff(owner, random);
+  await timeline.sleep(HEALING_MS);
+  await checkConverged(service.devices, server.backend);
+
+  // Any later change would hide a screen that missed one, so these come one at a time. So does the passing of time.
+  for (let left = LAST_COMMANDS; left > 0; left--) {
+    service.someoneActs();
+    if (random.chance(0.2)) timeline.skipTo(timeline.now() + HOUR_MS);
+    await timeline.sleep(SETTLING_MS);
+    await checkConverged(service.devices, server.backend);
+  }
+
+  const books = await readBooks(server.database.db);
+  await audit(books, ledger, owner, restaurant.branchId);
+
+  const entries = ledger.all();
+  const fingerprint = createHash('sha256')
+    .update(JSON.stringify([entries, books, timeline.elapsed()]))
+    .digest('hex');
+  return { entries, fingerprint };
+}
+
+/** Plays and audits the night that this seed stands for. `plantFault` lets a test break the server on purpose. */
+export async function playNight(seed: number, plantFault: Probe = () => undefined): Promise<Night> {
+  const world = createWorld(seed);
+  const server = new Server(world, [plantFault, (backend) => watchRearranging(backend, world.timeline.fail)]);
+  const restoreTimers = takeOverTimers(world);
+  try {
+    return await world.timeline.play(story(world, server));
+  } catch (cause) {
+    const replay = `GARSON_SEED=${seed} npx vitest run tests/simulation/replay`;
+    throw new Error(`Seed ${seed} failed. Replay it with: ${replay}\n${cause instanceof Error && cause.message}`, {
+      cause,
+    });
+  } finally {
+    restoreTimers();
+    await server.database.close();
+  }
+}
