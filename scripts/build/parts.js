@@ -24,6 +24,7 @@ export const parts = [
   },
   webPart('staff', 'the staff app', exportWithExpo),
   webPart('panel', 'the panel', buildWithVite),
+  webPart('guest', 'the guest menu', buildWithVite),
 ];
 
 /** @typedef {(folder: string, options: import('../checkout/programs.js').RunOptions) => Promise<void>} Bundler */

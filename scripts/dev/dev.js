@@ -15,7 +15,7 @@ const settleMs = 150;
  */
 export async function dev() {
   const port = Number(process.env.PORT ?? 3000);
-  const [api, staff, panel] = await Promise.all([freePort(), freePort(), freePort()]);
+  const [api, staff, panel, guest] = await Promise.all([freePort(), freePort(), freePort(), freePort()]);
 
   const { createServer } = await import('vite');
   /** @param {number} to */
@@ -30,8 +30,9 @@ export async function dev() {
       ws: false,
       watch: null,
       proxy: {
-        '^/(api|auth|live|healthz|openapi\\.json)\\b': { target: `http://127.0.0.1:${api}`, ws: true },
+        '^/(api|auth|live|photos|healthz|openapi\\.json)\\b': { target: `http://127.0.0.1:${api}`, ws: true },
         '/panel': forward(panel),
+        '/m/': forward(guest),
         '/': forward(staff),
       },
     },
@@ -39,7 +40,9 @@ export async function dev() {
   await front.listen();
 
   start('expo', ['start', '--port', `${staff}`, '--localhost'], { cwd: fromRoot('apps', 'staff') });
-  start('vite', ['--port', `${panel}`, '--strictPort', '--logLevel', 'warn'], { cwd: fromRoot('apps', 'panel') });
+  for (const [app, appPort] of Object.entries({ panel, guest })) {
+    start('vite', ['--port', `${appPort}`, '--strictPort', '--logLevel', 'warn'], { cwd: fromRoot('apps', app) });
+  }
   await keepServerFresh(['demo', '--port', `${api}`, '--public-url', `http://localhost:${port}`]);
 }
 

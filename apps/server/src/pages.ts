@@ -6,7 +6,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 /** Bundlers put a hash of the content in these files' names. */
 const FINGERPRINTED = /[\\/](_expo[\\/]static|assets)[\\/]/;
 
-/** The web front ends: the staff app at `/` and the panel at `/panel/`. */
+/** The web front ends: the staff app at `/`, the panel at `/panel/` and the guest menu at `/m/<tableToken>`. */
 export async function pages(app: FastifyInstance, { webRoot }: { webRoot: string }): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -40,11 +40,12 @@ export async function pages(app: FastifyInstance, { webRoot }: { webRoot: string
   for (const [prefix, folder] of [
     ['/', 'staff'],
     ['/panel/', 'panel'],
+    ['/m/', 'guest'],
   ] as const) {
     app.get<{ Params: { '*': string } }>(`${prefix}*`, (request, reply): FastifyReply => {
       const path = request.params['*'];
       // An address with no file extension is one of the front end's own screens.
-      const isScreen = !path.includes('.') && !/^(api|auth|m)\//.test(path);
+      const isScreen = !path.includes('.') && !/^(api|auth)\//.test(path);
       return reply.sendFile(isScreen ? 'index.html' : path, join(webRoot, folder));
     });
   }

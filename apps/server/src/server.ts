@@ -14,7 +14,7 @@ export interface ServerOptions {
   host?: string;
   /** 0, the default, takes any free port. */
   port?: number;
-  /** The folder that holds the `staff` and `panel` builds. Without it, only the API is served. */
+  /** The folder that holds the `staff`, `panel` and `guest` builds. Without it, only the API is served. */
   webRoot?: string;
   /** Without it, heavy queries run on the main thread. */
   worker?: WorkerOptions;

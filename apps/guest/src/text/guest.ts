@@ -1,0 +1,101 @@
+import type { GuestStage, RequestType } from '@garson/domain';
+
+const calls: Record<RequestType, { ask: string; asked: string }> = {
+  waiter: { ask: 'Garson çağır', asked: 'Garson çağrıldı' },
+  water: { ask: 'Su iste', asked: 'Su istendi' },
+  bill: { ask: 'Hesap iste', asked: 'Hesap istendi' },
+};
+
+const stages: Record<GuestStage, string> = {
+  pending: 'Onay bekliyor',
+  accepted: 'Onaylandı',
+  preparing: 'Hazırlanıyor',
+  ready: 'Hazır',
+  rejected: 'Reddedildi',
+  cancelled: 'İptal edildi',
+};
+
+export const text = {
+  close: 'Kapat',
+  increase: (what: string): string => `${what}: artır`,
+  decrease: (what: string): string => `${what}: azalt`,
+  page: {
+    title: (business: string): string => `${business} · Menü`,
+    table: 'Masanız',
+    loading: 'Menü yükleniyor…',
+    unreachable: 'Menüye ulaşılamıyor',
+    unreachableDetail: 'Bağlantınızı kontrol edin. Bağlantı gelince menü kendiliğinden açılır.',
+    refused: 'Menü açılamadı',
+    offline: 'Bağlantı yok. Sepetiniz duruyor; gördükleriniz güncel olmayabilir.',
+    paused: 'Şu anda QR ile sipariş alınmıyor. Siparişinizi garsona verebilirsiniz.',
+    movedTo: (table: string): string => `Yeni masanız: ${table}. Sipariş ve çağrı için o masadaki kodu okutun.`,
+    legal: 'Fiyatlara KDV dahildir. Basılı fiyat listesini garsondan isteyebilirsiniz.',
+  },
+  calls: { title: 'Garsona haber ver', ...calls },
+  menu: {
+    categories: 'Kategoriler',
+    search: 'Menüde ara',
+    closeSearch: 'Aramayı kapat',
+    empty: 'Menü henüz hazır değil',
+    emptyDetail: 'Garsonunuz size yardımcı olur.',
+    noMatch: 'Aradığınız menüde yok',
+    noMatchDetail: 'Başka bir sözcük deneyin ya da garsona sorun.',
+    soldOut: 'Tükendi',
+    waiterOnly: 'Garsondan isteyin',
+    addOne: (name: string, inCart: number): string => `Ekle: ${name}${inCart > 0 ? `, sepette ${inCart}` : ''}`,
+  },
+  facts: {
+    allergens: 'Alerjenler',
+    noAllergens: 'Alerjen içermez',
+    ingredients: 'İçindekiler',
+    calories: 'Enerji',
+    kcal: (calories: number): string => `${calories} kcal`,
+    alcohol: 'Alkol',
+    pork: 'Domuz ürünü',
+    contains: 'İçerir',
+    containsNone: 'İçermez',
+    containsAlcohol: 'Alkol içerir',
+    containsPork: 'Domuz ürünü içerir',
+    notEntered: 'Belirtilmemiş',
+    allergensNotEntered: 'Alerjenleri garsona sorun',
+    askWaiter: 'Belirtilmemiş, lütfen garsona sorun',
+  },
+  item: {
+    rule(min: number, max: number): string {
+      if (min === 0) return max === 1 ? 'İsteğe bağlı' : `İsteğe bağlı, en çok ${max}`;
+      return min === max ? `${min} seçim yapın` : `En az ${min}, en çok ${max} seçim yapın`;
+    },
+    note: 'Notunuz',
+    noteExample: 'Örneğin: soğansız olsun',
+    qty: 'Adet',
+    add: 'Ekle',
+    save: 'Kaydet',
+    cartUnanswered: 'Önce sepetinizdeki siparişi yeniden gönderin.',
+  },
+  cart: {
+    title: 'Sepetiniz',
+    open: (units: number): string => `Sepet (${units})`,
+    empty: 'Sepetiniz boş',
+    emptyDetail: 'Menüden ürün ekleyin.',
+    edit: 'Düzenle',
+    remove: 'Sepetten çıkar',
+    acceptPrice: 'Yeni fiyatı kabul et',
+    chooseAgain: 'Yeniden seç',
+    mendFirst: 'Göndermeden önce işaretli satırı düzeltin.',
+    total: 'Toplam',
+    terms: 'Siparişiniz garson onaylayınca hazırlanır. Ödemeyi masada ya da kasada yaparsınız.',
+    send: 'Siparişi gönder',
+    sending: 'Gönderiliyor…',
+    sendAgain: 'Yeniden gönder',
+    unanswered: 'Yanıt alınamadı. Yeniden gönderin; siparişiniz iki kez alınmaz.',
+  },
+  orders: {
+    title: 'Siparişleriniz',
+    stages,
+    at: (time: string): string => `Saat ${time}`,
+    putBack: 'Sepete geri koy',
+    backToMenu: 'Menüye dön',
+    onItsWay: 'Siparişiniz iletildi',
+    offline: 'Bağlantı yok. Bağlantı gelince durum güncellenir.',
+  },
+};
