@@ -1,15 +1,22 @@
 import type { Permission } from '@garson/domain';
+import Bell from 'lucide-react-native/icons/bell';
+import Hand from 'lucide-react-native/icons/hand';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
+import { GuestAlerts } from '../guests/GuestAlerts';
 import { UnprintedWatcher } from '../printing/UnprintedWatcher';
+import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
+import { useApprovalCount } from '../screens/approvals/useApprovals';
 import { FloorScreen } from '../screens/floor/FloorScreen';
 import { ReadyAlerts } from '../screens/floor/ReadyAlerts';
 import { OrderEntryScreen } from '../screens/order-entry/OrderEntryScreen';
 import { BestSellersKeeper } from '../screens/order-entry/useMenu';
 import { PaymentSettler } from '../screens/payment/PaymentSettler';
 import { QueueScreen } from '../screens/queue/QueueScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
+import { useRequestCount } from '../screens/requests/useRequests';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TableScreen } from '../screens/table/TableScreen';
 import type { Glyph } from '../ui';
@@ -31,8 +38,10 @@ export interface Tab extends Entry {
 }
 
 export const tabs: readonly Tab[] = [
-  { name: 'Floor', permission: 'serve', icon: LayoutGrid, component: FloorScreen },
   // In the order of the bar.
+  { name: 'Floor', permission: 'serve', icon: LayoutGrid, component: FloorScreen },
+  { name: 'Approvals', permission: 'serve', icon: Bell, component: ApprovalsScreen, useCount: useApprovalCount },
+  { name: 'Requests', permission: 'serve', icon: Hand, component: RequestsScreen, useCount: useRequestCount },
   {
     name: 'Till',
     permission: 'till',
@@ -91,6 +100,7 @@ export const watchers: readonly Entry[] = [
   // They stay mounted under every screen to raise alerts.
   { permission: 'serve', component: UnprintedWatcher },
   { permission: 'serve', component: ReadyAlerts },
+  { permission: 'serve', component: GuestAlerts },
   { permission: 'till', component: PaymentSettler },
   { permission: 'serve', component: BestSellersKeeper },
 ];

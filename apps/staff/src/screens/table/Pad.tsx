@@ -1,5 +1,4 @@
 import type { Menu, Visit } from '@garson/contract';
-import NotepadText from 'lucide-react-native/icons/notepad-text';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { placeKey, placeOfOrder, type Spot } from '../../cart/place';
 import { useCartFilled } from '../../cart/useCart';
 import type { Remote } from '../../data/remote';
 import { useOnline } from '../../data/useOnline';
+import { TableGuestCalls } from '../../guests/TableGuestCalls';
 import { useOutbox } from '../../outbox/useOutbox';
 import { UnprintedTickets } from '../../printing/UnprintedTickets';
 import { useSession } from '../../session/useSession';
@@ -16,6 +16,7 @@ import { tableText } from '../../text/table';
 import { EmptyState, ErrorState, LoadingState, Section, space } from '../../ui';
 import { useFloor } from '../floor/useFloor';
 import type { Picker } from '../order-entry/usePicker';
+import { NoOrders } from './NoOrders';
 import { QueuedOrderCard } from './QueuedOrderCard';
 import { SentOrder } from './SentOrder';
 import { ServiceCalls } from './ServiceCalls';
@@ -28,10 +29,11 @@ interface Props {
   picker: Picker;
   onRepeat: Repeat;
   onLine: (lineId: string) => void;
+  onGuests: () => void;
 }
 
 /** Everything written for a party, newest first: the cart, what is still on this device, then what the kitchen has. */
-export function Pad({ spot, visit, menu, picker, onRepeat, onLine }: Props): ReactElement {
+export function Pad({ spot, visit, menu, picker, onRepeat, onLine, onGuests }: Props): ReactElement {
   const filled = useCartFilled(picker.handle);
   const online = useOnline();
   const { data: floor } = useFloor();
@@ -70,6 +72,7 @@ export function Pad({ spot, visit, menu, picker, onRepeat, onLine }: Props): Rea
       {queued.map((order) => (
         <QueuedOrderCard key={order.clientId} order={order} place={spot.place} />
       ))}
+      {spot.table && <TableGuestCalls tableId={spot.table.id} />}
       {spot.visit && <UnprintedTickets visitId={spot.visit.id} />}
       {visit.data && <ServiceCalls visit={visit.data} />}
       {sent.map((order) => (
@@ -83,8 +86,8 @@ export function Pad({ spot, visit, menu, picker, onRepeat, onLine }: Props): Rea
         ) : (
           <EmptyState icon={WifiOff} title={tableText.ordersOffline} />
         ))}
-      {!spot.visit && !filled && queued.length === 0 && (
-        <EmptyState icon={NotepadText} title={tableText.noOrders} detail={tableText.noOrdersDetail} />
+      {!spot.visit && !filled && queued.length === 0 && !spot.table?.pendingApprovals && (
+        <NoOrders spot={spot} handle={picker.handle} onGuests={onGuests} />
       )}
     </ScrollView>
   );
