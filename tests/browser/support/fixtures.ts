@@ -3,6 +3,7 @@ import { Backend } from '@garson/backend';
 import { openRestaurant, PASSWORD } from '@garson/backend/testing';
 import { startServer } from '@garson/server';
 import { test as base } from '@playwright/test';
+import { GuestPage } from '../pages/guest';
 
 export { expect } from '@playwright/test';
 export const TABLET = { viewport: { width: 1280, height: 800 } };
@@ -46,6 +47,19 @@ export const test = base.extend({
       await page.goto(server.url);
       await signIn(page, username);
       return page;
+    });
+    for (const context of contexts) await context.close();
+  },
+
+  /** Scans a table's code on a guest's own phone. */
+  guest: async ({ restaurant, server, browser }, use) => {
+    const contexts = [];
+    await use(async (label, options) => {
+      const context = await browser.newContext({ ...PHONE, ...options });
+      contexts.push(context);
+      const page = await context.newPage();
+      await page.goto(`${server.url}/m/${restaurant.table(label).token}`);
+      return new GuestPage(page);
     });
     for (const context of contexts) await context.close();
   },
