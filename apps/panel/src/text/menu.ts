@@ -143,9 +143,8 @@ export const menuText = {
     percentInvalid: (max: number): string => `0’dan büyük, en çok ${max} olan bir oran yazın.`,
     categories: 'Kategoriler',
     allCategories: 'Bütün menü',
-    step: 'Yuvarlama',
-    noStep: 'Yuvarlama yok',
-    stepName: (amount: string): string => `${amount} ve katları`,
+    step: 'Yuvarlama adımı',
+    noStep: 'Yuvarlanmasın',
     rounding: 'Yuvarlama yönü',
     roundings: { nearest: 'En yakına', up: 'Yukarı', down: 'Aşağı' } satisfies Record<
       (typeof ROUNDINGS)[number],

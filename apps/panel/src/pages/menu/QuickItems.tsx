@@ -52,8 +52,8 @@ function QuickForm({ menu, onAdding }: { menu: Menu; onAdding: (() => void) | un
 
   function add({ category, name, price: typed }: typeof form.values): void {
     const price = parsePrice(typed);
-    if (!price.ok) return form.setFieldError('price', price.message);
-    if (isPending) return;
+    if (!price.ok) form.setFieldError('price', price.message);
+    if (!price.ok || isPending) return;
     onAdding?.();
     createCategory.reset();
 
@@ -100,7 +100,7 @@ function QuickForm({ menu, onAdding }: { menu: Menu; onAdding: (() => void) | un
             leftSection="₺"
             {...form.getInputProps('price')}
           />
-          <Button type="submit" mt={25} loading={isPending}>
+          <Button type="submit" mt={{ xs: 25 }} w={{ base: '100%', xs: 'auto' }} loading={isPending}>
             {text.quick.add}
           </Button>
         </Flex>

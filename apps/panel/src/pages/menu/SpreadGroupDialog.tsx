@@ -27,7 +27,10 @@ export function SpreadGroupDialog({ menu, onClose }: { menu: Menu; onClose(): vo
 
   function save(): void {
     const group = groups.find(({ id }) => id === groupId)?.group;
-    if (!group || chosen.length === 0) return form.setFieldError('itemIds', text.nothingChosen);
+    if (!group || chosen.length === 0) {
+      form.setFieldError('itemIds', text.nothingChosen);
+      return;
+    }
     apply.mutate(
       { branchId, group, itemIds: chosen.map(({ id }) => id) },
       {

@@ -120,6 +120,10 @@
 }
 
 @media (max-width: 36em) {
+  .open img {
+    display: none;
+  }
+
   .option {
     grid-template-columns: minmax(0, 1fr) 104px;
   }

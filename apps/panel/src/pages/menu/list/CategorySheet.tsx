@@ -1,11 +1,11 @@
 import type { Menu, MenuItem } from '@garson/contract';
-import { ActionIcon, Menu as Dropdown, Text, Title } from '@mantine/core';
+import { ActionIcon, Text, Title } from '@mantine/core';
 import { ArrowUpDown, Ellipsis, Pencil, Plus, Trash2 } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { commonText } from '../../../text/common';
 import { menuText as text } from '../../../text/menu';
 import { RowAction } from '../../../ui/Row';
-import { Choice } from '../MenuActions';
+import { Choice, Dropdown } from '../Dropdown';
 import type { Category, MenuTask } from '../MenuDialog';
 import classes from '../menu.module.css';
 import { ItemRow } from './ItemRow';
@@ -29,26 +29,25 @@ export function CategorySheet({ category, itemCount, items, stations, onTask }: 
           {text.list.count(itemCount)}
         </Text>
         <RowAction icon={Plus} label={text.addItem} of={name} onClick={() => onTask({ kind: 'item', categoryId })} />
-        <Dropdown position="bottom-end">
-          <Dropdown.Target>
+        <Dropdown
+          button={
             <ActionIcon variant="subtle" color="gray" size={44} aria-label={commonText.of(text.category.actions, name)}>
               <Ellipsis size={20} />
             </ActionIcon>
-          </Dropdown.Target>
-          <Dropdown.Dropdown>
-            <Choice
-              icon={ArrowUpDown}
-              label={text.order.items}
-              disabled={itemCount < 2}
-              onClick={() => onTask({ kind: 'orderItems', category })}
-            />
-            <Choice icon={Pencil} label={text.category.rename} onClick={() => onTask({ kind: 'category', category })} />
-            <Choice
-              icon={Trash2}
-              label={text.category.remove}
-              onClick={() => onTask({ kind: 'removeCategory', category, itemCount })}
-            />
-          </Dropdown.Dropdown>
+          }
+        >
+          <Choice
+            icon={ArrowUpDown}
+            label={text.order.items}
+            disabled={itemCount < 2}
+            onClick={() => onTask({ kind: 'orderItems', category })}
+          />
+          <Choice icon={Pencil} label={text.category.rename} onClick={() => onTask({ kind: 'category', category })} />
+          <Choice
+            icon={Trash2}
+            label={text.category.remove}
+            onClick={() => onTask({ kind: 'removeCategory', category, itemCount })}
+          />
         </Dropdown>
       </div>
       <div className={classes.sheet}>

@@ -26,12 +26,13 @@ export function ItemRow({ item, station, onEdit }: Props): ReactElement {
   const problem = draft?.problem ?? mark.error?.message;
 
   async function savePrice(): Promise<void> {
-    if (!draft || update.isPending) return;
+    if (!draft) return;
     const { typed } = draft;
     const parsed = parsePrice(typed);
     if (!parsed.ok) return setDraft({ typed, problem: parsed.message });
-    if (parsed.amount === price) return setDraft(undefined);
-    // The toasts are awaited here, not left to the mutation: a new search may have taken this row off the page.
+    if (update.isPending && parsed.amount === update.variables.price) return;
+    if (!update.isPending && parsed.amount === price) return setDraft(undefined);
+    // A mutation's own callbacks do not run once a new search has taken this row off the page.
     await update.mutateAsync({ itemId, price: parsed.amount }).then(
       () => {
         setDraft((latest) => (latest?.typed === typed ? undefined : latest));

@@ -17,10 +17,15 @@ interface Props {
   children: ReactNode;
 }
 
-function optionChanges({ options }: PriceChange<MenuItem>): string {
-  return options
-    .map(({ option, priceDelta }) => `${option.name} ${formatAmount(option.priceDelta)} → ${formatAmount(priceDelta)}`)
-    .join(', ');
+function optionChanges({ options }: PriceChange<MenuItem>): ReactElement[] {
+  return options.map(({ option, priceDelta }) => (
+    <Text key={option.id} span inherit display="block">
+      {option.name}{' '}
+      <Text span inherit style={{ whiteSpace: 'nowrap' }}>
+        {formatAmount(option.priceDelta)} → {formatAmount(priceDelta)}
+      </Text>
+    </Text>
+  ));
 }
 
 export function PricePreview({ rule, itemCount, changes, children }: Props): ReactElement {

@@ -19,7 +19,7 @@ export interface RuleFields extends Pick<PriceRule, 'rounding' | 'withOptions'> 
 const DIRECTIONS = (['rise', 'cut'] as const).map((value) => ({ value, label: text[value] }));
 const STEPS = PRICE_STEPS.map((step) => ({
   value: String(step),
-  label: step === 1 ? text.noStep : text.stepName(formatAmount(kurus(step))),
+  label: step === 1 ? text.noStep : formatAmount(kurus(step)),
 }));
 
 interface Props {
