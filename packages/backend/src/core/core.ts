@@ -73,9 +73,9 @@ export class Core {
   }
 
   /** Wakes the live queries of these branches, here and in other processes. Call it after the commit. */
-  committed(branches: readonly { id: string; businessId: string }[], setup: boolean, command = ''): void {
-    for (const { id, businessId } of branches) {
-      const change = { businessId, branchId: id, setup, command };
+  committed(branches: readonly Row<'branches'>[], setup: boolean, command = ''): void {
+    for (const { id, businessId, version } of branches) {
+      const change = { businessId, branchId: id, version, setup, command };
       this.changes.emit('change', change);
       this.database.publish(change);
     }

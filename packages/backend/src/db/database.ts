@@ -4,6 +4,8 @@ import type { Db } from './schema';
 export interface Change {
   businessId: string;
   branchId: string;
+  /** What the write raised the branch's version to. */
+  version: number;
   setup: boolean;
   /** Its name, or empty if the write was no caller's command. */
   command: string;

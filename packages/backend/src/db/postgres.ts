@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Kysely, PostgresDialect } from 'kysely';
 import type { Client, ClientConfig } from 'pg';
 import type { Change, Database } from './database';
+import { withNamedStatements } from './named-statements';
 import type { Schema } from './schema';
 
 const CHANNEL = 'garson_changes';
@@ -34,7 +35,7 @@ export async function openPostgres(url: string, { poolSize = 10 }: { poolSize?: 
     onConnect: (client) => client.on('error', ignore).query(SYNC_COMMITS),
   });
   pool.on('error', ignore);
-  const db = new Kysely<Schema>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Schema>({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) });
 
   const origin = randomUUID();
   let channel: Client | undefined;
@@ -49,8 +50,9 @@ export async function openPostgres(url: string, { poolSize = 10 }: { poolSize?: 
       if (!closed) relisten = setTimeout(listen, RELISTEN_MS, listener);
     });
     client.on('notification', ({ payload = '' }) => {
-      const [from, businessId = '', branchId = '', setup, command = ''] = payload.split(' ');
-      if (from !== origin) listener({ businessId, branchId, setup: setup === 'true', command });
+      const [from, businessId = '', branchId = '', version, setup, command = ''] = payload.split(' ');
+      if (from !== origin)
+        listener({ businessId, branchId, version: Number(version), setup: setup === 'true', command });
     });
     client
       .connect()
@@ -79,8 +81,8 @@ export async function openPostgres(url: string, { poolSize = 10 }: { poolSize?: 
     db,
     read: (work) => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
     write: (work) => db.transaction().execute(work),
-    publish({ businessId, branchId, setup, command }) {
-      unsent.add(`${origin} ${businessId} ${branchId} ${setup} ${command}`);
+    publish({ businessId, branchId, version, setup, command }) {
+      unsent.add(`${origin} ${businessId} ${branchId} ${version} ${setup} ${command}`);
       if (!sending) void sendNotifications();
     },
     onRemoteChange: listen,

@@ -51,9 +51,12 @@ export class Feed {
     this.branchIds = branchId === undefined ? caller.branchIds : [branchId];
   }
 
-  concernedBy({ branchId, setup, command }: Change): boolean {
+  hear({ branchId, version, setup, command }: Change): void {
     const { live, unmovedBy } = this.request.operation;
-    return (setup || (live === 'service' && !unmovedBy?.includes(command))) && this.branchIds.includes(branchId);
+    if (!this.branchIds.includes(branchId) || (live === 'setup' && !setup)) return;
+    // The result of the version before is that of this one too. If it is not in hand, it must be read.
+    if (unmovedBy?.includes(command) && this.seenStamp === String(version - 1)) this.seenStamp = String(version);
+    else this.wake();
   }
 
   isBehind(branches: readonly Versions[]): boolean {

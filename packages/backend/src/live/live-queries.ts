@@ -57,7 +57,6 @@ export class LiveQueries {
   }
 
   private wake(change: Change): void {
-    for (const feed of this.businesses.get(change.businessId)?.values() ?? [])
-      if (feed.concernedBy(change)) feed.wake();
+    for (const feed of this.businesses.get(change.businessId)?.values() ?? []) feed.hear(change);
   }
 }

@@ -27,6 +27,7 @@ export const approvals = {
     access: 'serve',
     branchFrom: ['branchId'],
     live: 'service',
+    unmovedBy: ['orders.create', 'kds.setStatus'],
     input: z.object({ branchId: id }),
     result: z.object({
       orders: z.array(pendingOrder),
@@ -52,6 +53,7 @@ export const approvals = {
     access: 'serve',
     branchFrom: ['branchId'],
     live: 'service',
+    unmovedBy: ['orders.create', 'kds.setStatus'],
     input: z.object({ branchId: id }),
     result: z.object({ requests: z.array(openRequest) }),
   }),

@@ -109,6 +109,7 @@ export const printing = {
     access: 'staff',
     branchFrom: ['branchId'],
     live: 'service',
+    unmovedBy: ['orders.create', 'kds.setStatus', 'bills.pay'],
     input: z.object({ branchId: id }),
     result: z.object({ agents: z.array(printAgent), printers: z.array(printer) }),
   }),
