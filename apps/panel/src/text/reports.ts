@@ -1,4 +1,7 @@
+import { REPORT_NAMES } from '@garson/domain';
+
 export const reportsText = {
+  ...REPORT_NAMES,
   title: 'Raporlar',
   export: 'Excel’e aktar',
   downloadFailed: 'Dosya indirilemedi',
@@ -30,23 +33,6 @@ export const reportsText = {
   allBranches: 'Tüm şubeler',
 
   sales: 'Satışlar',
-  gross: 'Brüt satış',
-  complimentary: 'İkram',
-  discounts: 'İndirim',
-  writeOffs: 'Ödenmez',
-  refunds: 'İade',
-  net: 'Net ciro',
-  payments: 'Ödemeler',
-  noBrand: 'Markası girilmemiş',
-  orders: 'Sipariş ve adisyonlar',
-  orderCount: 'Sipariş sayısı',
-  billCount: 'Ödenen adisyon',
-  averageBill: 'Ortalama adisyon',
-  cancelledCount: 'İptal edilen sipariş',
-  partlyVoidedCount: 'Kısmen iptal edilen',
-  rejectedCount: 'Reddedilen QR siparişi',
-  cancelledValue: 'İptal tutarı',
-  wastedValue: 'Zayi tutarı',
 
   noSales: 'Bu dönemde kapanan adisyon yok',
   noSalesDetail: 'Bir adisyon, kapandığı günün raporuna girer. Başka bir dönem seçmeyi deneyin.',

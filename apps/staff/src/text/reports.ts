@@ -1,4 +1,7 @@
+import { REPORT_NAMES } from '@garson/domain';
+
 export const reportsText = {
+  ...REPORT_NAMES,
   title: 'Raporlar',
   refresh: 'Yenile',
   previousDay: 'Önceki gün',
@@ -20,24 +23,6 @@ export const reportsText = {
   },
 
   sales: 'Gün sonu',
-  gross: 'Brüt satış',
-  complimentary: 'İkram',
-  discounts: 'İndirim',
-  writeOffs: 'Ödenmez',
-  refunds: 'İade',
-  net: 'Net ciro',
-  payments: 'Ödemeler',
-  noBrand: 'Markası girilmemiş',
-
-  orders: 'Sipariş ve adisyonlar',
-  orderCount: 'Sipariş sayısı',
-  billCount: 'Ödenen adisyon',
-  averageBill: 'Ortalama adisyon',
-  cancelledCount: 'İptal edilen sipariş',
-  partlyVoidedCount: 'Kısmen iptal edilen sipariş',
-  rejectedCount: 'Reddedilen QR siparişi',
-  cancelledValue: 'İptal tutarı',
-  wastedValue: 'Zayi tutarı',
 
   noSales: 'Bu gün kapanan adisyon yok',
   noSalesDetail: 'Bir adisyon, kapandığı günün raporuna girer.',

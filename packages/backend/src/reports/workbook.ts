@@ -1,5 +1,5 @@
 import type { AuditEntry, Report } from '@garson/contract';
-import { AUDIT_ACTION_NAMES, PAYMENT_METHOD_NAMES, PAYMENT_METHODS, ZERO } from '@garson/domain';
+import { AUDIT_ACTION_NAMES, PAYMENT_METHOD_NAMES, PAYMENT_METHODS, REPORT_NAMES, ZERO } from '@garson/domain';
 import type { Reading } from '../core/context';
 import {
   type Column,
@@ -15,12 +15,12 @@ import type { BranchDay } from './report';
 import { type SalesTotals, totalsOf } from './totals';
 
 const TAKINGS = [
-  ['Brüt satış', 'gross'],
-  ['İkram', 'complimentary'],
-  ['İndirim', 'discounts'],
-  ['Ödenmez', 'writeOffs'],
-  ['İade', 'refunds'],
-  ['Net ciro', 'net'],
+  [REPORT_NAMES.gross, 'gross'],
+  [REPORT_NAMES.complimentary, 'complimentary'],
+  [REPORT_NAMES.discounts, 'discounts'],
+  [REPORT_NAMES.writeOffs, 'writeOffs'],
+  [REPORT_NAMES.refunds, 'refunds'],
+  [REPORT_NAMES.net, 'net'],
 ] as const;
 
 /** The same figures make the summary's rows and the daily sheet's columns. */
@@ -42,8 +42,8 @@ function figures(report: Report): Column<SalesTotals>[] {
         figure(`KDV %${rate}`, (totals) => moneyCell(shareIn(totals)?.vat ?? ZERO)),
       ];
     }),
-    figure('Ödenen adisyon', ({ billCount }) => billCount),
-    figure('Ortalama adisyon', ({ averageBill }) => moneyCell(averageBill)),
+    figure(REPORT_NAMES.billCount, ({ billCount }) => billCount),
+    figure(REPORT_NAMES.averageBill, ({ averageBill }) => moneyCell(averageBill)),
   ];
 }
 
@@ -57,12 +57,12 @@ function summarySheet({ business }: Reading, report: Report): Sheet {
       title: `Yemek kartı: ${brand ?? 'markası girilmemiş'}`,
       value: moneyCell(amount),
     })),
-    { title: 'Sipariş sayısı', value: report.orderCount },
-    { title: 'İptal edilen sipariş', value: report.cancelledCount },
-    { title: 'Kısmen iptal edilen sipariş', value: report.partlyVoidedCount },
-    { title: 'Reddedilen QR siparişi', value: report.rejectedCount },
-    { title: 'İptal tutarı', value: moneyCell(report.voided.cancelled) },
-    { title: 'Zayi tutarı', value: moneyCell(report.voided.wasted) },
+    { title: REPORT_NAMES.orderCount, value: report.orderCount },
+    { title: REPORT_NAMES.cancelledCount, value: report.cancelledCount },
+    { title: REPORT_NAMES.partlyVoidedCount, value: report.partlyVoidedCount },
+    { title: REPORT_NAMES.rejectedCount, value: report.rejectedCount },
+    { title: REPORT_NAMES.cancelledValue, value: moneyCell(report.voided.cancelled) },
+    { title: REPORT_NAMES.wastedValue, value: moneyCell(report.voided.wasted) },
     { title: 'Açık adisyonlar (ciroya dahil değil)', value: moneyCell(report.openTotal) },
     { title: 'Açık adisyonlarda ödenen', value: moneyCell(report.openPaid) },
     { title: 'Tutarlar TL’dir. Mali değeri yoktur.', value: null },
@@ -97,12 +97,12 @@ export function writeReport(
       { title: 'Ürün', width: 36, cell: ({ name }) => textCell(name) },
       { title: 'Adet', width: 10, cell: ({ qty }) => qty },
       { title: 'İkram adedi', width: 12, cell: ({ complimentaryQty }) => complimentaryQty },
-      { title: 'Brüt satış', width: 16, cell: ({ gross }) => moneyCell(gross) },
+      { title: REPORT_NAMES.gross, width: 16, cell: ({ gross }) => moneyCell(gross) },
     ]),
     sheetOf('Garsonlar', report.byWaiter, [
       { title: 'Garson', width: 28, cell: ({ name }) => textCell(name) },
       { title: 'Ürün adedi', width: 12, cell: ({ qty }) => qty },
-      { title: 'Brüt satış', width: 16, cell: ({ gross }) => moneyCell(gross) },
+      { title: REPORT_NAMES.gross, width: 16, cell: ({ gross }) => moneyCell(gross) },
     ]),
     sheetOf('Vardiyalar', report.shifts, [
       { title: 'Şube', width: 20, cell: ({ branchName }) => textCell(branchName) },

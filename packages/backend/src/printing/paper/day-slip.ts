@@ -1,5 +1,5 @@
 import type { Report } from '@garson/contract';
-import { formatDate, PAYMENT_METHOD_NAMES, PAYMENT_METHODS } from '@garson/domain';
+import { formatDate, PAYMENT_METHOD_NAMES, PAYMENT_METHODS, REPORT_NAMES } from '@garson/domain';
 import type { Block, PaperDocument } from './document';
 import { deducted, figure, footer, heading, inLira, type Letterhead, section } from './parts';
 
@@ -11,11 +11,11 @@ export function daySlip(report: Report, letterhead: Letterhead): PaperDocument {
   const { openBills } = report;
   return [
     ...heading(`GÜN SONU ÖZETİ ${formatDate(report.from)}`, letterhead),
-    figure('Brüt satış', report.gross),
-    deducted('İkram', report.complimentary),
-    deducted('İndirim', report.discounts),
-    deducted('Ödenmez', report.writeOffs),
-    deducted('İade', report.refunds),
+    figure(REPORT_NAMES.gross, report.gross),
+    deducted(REPORT_NAMES.complimentary, report.complimentary),
+    deducted(REPORT_NAMES.discounts, report.discounts),
+    deducted(REPORT_NAMES.writeOffs, report.writeOffs),
+    deducted(REPORT_NAMES.refunds, report.refunds),
     { kind: 'rule', double: true },
     { kind: 'row', text: 'NET CİRO', amount: inLira(report.net), size: 'tall', bold: true },
     ...report.byVatRate.map(({ rate, vat }) => figure(`KDV %${rate} (dahil)`, vat)),
@@ -25,11 +25,11 @@ export function daySlip(report: Report, letterhead: Letterhead): PaperDocument {
     ),
     ...section('SİPARİŞLER', [
       count('Sipariş', report.orderCount),
-      count('İptal edilen sipariş', report.cancelledCount),
+      count(REPORT_NAMES.cancelledCount, report.cancelledCount),
       count('Kapanan adisyon', report.billCount),
-      figure('Ortalama adisyon', report.averageBill),
-      figure('İptal tutarı', report.voided.cancelled),
-      figure('Zayi tutarı', report.voided.wasted),
+      figure(REPORT_NAMES.averageBill, report.averageBill),
+      figure(REPORT_NAMES.cancelledValue, report.voided.cancelled),
+      figure(REPORT_NAMES.wastedValue, report.voided.wasted),
     ]),
     ...section(
       'VARDİYA KASA FARKLARI',

@@ -1,0 +1,20 @@
+/** What a report's figures are called in the app, in the panel, on paper and in a workbook. */
+export const REPORT_NAMES = {
+  gross: 'Brüt satış',
+  complimentary: 'İkram',
+  discounts: 'İndirim',
+  writeOffs: 'Ödenmez',
+  refunds: 'İade',
+  net: 'Net ciro',
+  payments: 'Ödemeler',
+  noBrand: 'Markası girilmemiş',
+  orders: 'Sipariş ve adisyonlar',
+  orderCount: 'Sipariş sayısı',
+  billCount: 'Ödenen adisyon',
+  averageBill: 'Ortalama adisyon',
+  cancelledCount: 'İptal edilen sipariş',
+  partlyVoidedCount: 'Kısmen iptal edilen sipariş',
+  rejectedCount: 'Reddedilen QR siparişi',
+  cancelledValue: 'İptal tutarı',
+  wastedValue: 'Zayi tutarı',
+};
