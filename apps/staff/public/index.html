@@ -16,6 +16,7 @@
       html, body, #root { height: 100%; }
       body { margin: 0; overflow: hidden; overscroll-behavior: none; touch-action: manipulation; background: #f2f2f0; }
       #root { display: flex; flex: 1; }
+      ::selection { background: #8c78f059; }
       @media (prefers-color-scheme: dark) { body { background: #101015; } }
     </style>
   </head>

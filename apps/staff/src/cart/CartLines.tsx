@@ -2,11 +2,11 @@ import type { Menu } from '@garson/contract';
 import { detailOf, formatAmount, LIMITS, lineKey, totalOf } from '@garson/domain';
 import Pause from 'lucide-react-native/icons/pause';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSession } from '../session/useSession';
 import { orderText } from '../text/order';
-import { Chip, makeStyles, Section, Stepper, size, space, Tap, Text, useToast } from '../ui';
+import { Chip, Section, useToast } from '../ui';
 import { lineProblem } from './againstMenu';
+import { CountedRow } from './CountedRow';
 import { addLines, type CartLine, coursesOf, heldCourses, holdCourse, replaceLine } from './cart';
 import { type CartHandle, useCart } from './useCart';
 
@@ -54,7 +54,6 @@ export function CartLines({ handle, menu, onEdit }: Props): ReactElement | null 
 }
 
 const CartRow = memo(function CartRow({ line, handle, menu, onEdit }: Props & { line: CartLine }): ReactElement {
-  const styles = useStyles();
   const { change } = handle;
   const toast = useToast();
   const problem = menu && lineProblem(line, menu);
@@ -66,39 +65,12 @@ const CartRow = memo(function CartRow({ line, handle, menu, onEdit }: Props & { 
   };
 
   return (
-    <View style={[styles.row, problem ? styles.flagged : null]}>
-      <Tap aria-label={orderText.cart.edit(line.name)} onPress={() => onEdit(line)} style={styles.name}>
-        <Text bold>{line.name}</Text>
-        <Text variant="caption" tone="pencil">
-          {[formatAmount(totalOf([line])), detailOf(line)].filter(Boolean).join(' · ')}
-        </Text>
-        {problem ? (
-          <Text variant="caption" bold tone="danger">
-            {problem}
-          </Text>
-        ) : null}
-      </Tap>
-      <Stepper label={line.name} value={line.qty} min={0} max={LIMITS.qty} onChange={setQty} />
-    </View>
+    <CountedRow
+      title={line.name}
+      detail={[formatAmount(totalOf([line])), detailOf(line)].filter(Boolean).join(' · ')}
+      problem={problem}
+      action={{ label: orderText.cart.edit(line.name), onPress: () => onEdit(line) }}
+      stepper={{ label: line.name, value: line.qty, min: 0, max: LIMITS.qty, onChange: setQty }}
+    />
   );
 });
-
-const useStyles = makeStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: space.gutter,
-    backgroundColor: colors.carbonWash,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
-  flagged: { backgroundColor: colors.dangerWash },
-  name: {
-    flex: 1,
-    minHeight: size.row + space.xs,
-    justifyContent: 'center',
-    paddingLeft: space.gutter,
-    paddingRight: space.sm,
-    paddingVertical: space.xs,
-  },
-}));

@@ -1,6 +1,7 @@
 export const commonText = {
   appName: 'Garson POS',
   back: 'Geri',
+  clearSearch: 'Aramayı temizle',
   close: 'Kapat',
   cancel: 'Vazgeç',
   save: 'Kaydet',

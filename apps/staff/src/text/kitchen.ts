@@ -16,6 +16,8 @@ export const kitchenText = {
   empty: 'Bekleyen sipariş yok',
   emptyDetail: 'Yeni siparişler gelir gelmez burada görünür.',
   totals: 'Hazırlanacak toplamlar',
+  allTotals: 'Bütün toplamları göster',
+  unseenVoids: (count: number): string => `${count} iptal`,
   card: {
     course: (course: number): string => `${course}. servis`,
     minutes: (minutes: number): string => `${minutes} dk`,

@@ -3,7 +3,6 @@ import { LIMITS } from '@garson/domain';
 export const orderText = {
   title: 'Sipariş',
   search: 'Ürün ara',
-  clearSearch: 'Aramayı temizle',
   bestSellers: 'Çok satanlar',
   soldOut: 'Tükendi',
   inCart: (count: number): string => `sepette ${count}`,

@@ -23,7 +23,7 @@ interface Props {
 export function VoidSheet({ billId, offered, onDone, onClose }: Props): ReactElement {
   const command = useCommand('bills.void');
   const approval = useApproval();
-  const { lines, worth, picker } = useUnits(offered);
+  const { lines, worth, picker, proceed } = useUnits(offered);
   const [kind, setKind] = useState<VoidKind>('cancelled');
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
 
@@ -38,23 +38,25 @@ export function VoidSheet({ billId, offered, onDone, onClose }: Props): ReactEle
       title={text.title}
       command={approval}
       confirm={{
-        label: worth ? text.confirm[kind] : billText.chooseUnits,
+        label: worth ? (proceed?.label ?? text.confirm[kind]) : billText.chooseUnits,
         detail: worth,
         disabled: !worth,
-        onPress: submit,
+        onPress: proceed?.onPress ?? submit,
       }}
       onClose={onClose}
     >
       {picker}
-      <Stack padded gap="gutter">
-        <Stack gap="xs">
-          <Segmented label={text.kind} options={KINDS} value={kind} onChange={setKind} />
-          <Text variant="caption" tone="pencil">
-            {text.kindDetails[kind]}
-          </Text>
+      {!proceed && (
+        <Stack padded gap="gutter">
+          <Stack gap="xs">
+            <Segmented label={text.kind} options={KINDS} value={kind} onChange={setKind} />
+            <Text variant="caption" tone="pencil">
+              {text.kindDetails[kind]}
+            </Text>
+          </Stack>
+          <ReasonField control={control} name="reason" usual={text.reasons} />
         </Stack>
-        <ReasonField control={control} name="reason" usual={text.reasons} />
-      </Stack>
+      )}
     </CommandSheet>
   );
 }

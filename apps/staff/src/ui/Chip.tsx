@@ -8,6 +8,8 @@ import { radius, size, space } from './tokens';
 
 interface ChipProps {
   label: string;
+  /** A second, smaller line. */
+  detail?: string;
   onPress: () => void;
   /** Left out, the chip is a plain button. */
   selected?: boolean;
@@ -18,7 +20,7 @@ interface ChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, selected, multiple, icon, disabled, style }: ChipProps): ReactElement {
+export function Chip({ label, detail, onPress, selected, multiple, icon, disabled, style }: ChipProps): ReactElement {
   const styles = useStyles();
   const tone = selected ? 'onCarbon' : 'ink';
   const choice = multiple ? 'checkbox' : 'radio';
@@ -26,29 +28,37 @@ export function Chip({ label, onPress, selected, multiple, icon, disabled, style
     <Tap
       role={selected === undefined ? 'button' : choice}
       aria-checked={selected}
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.chip, selected && styles.selected, disabled && styles.disabled, style]}
     >
       {icon && <Icon icon={icon} tone={tone} />}
-      <Text tone={tone} center style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text tone={tone} center>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="caption" tone={selected ? tone : 'pencil'} center>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Tap>
   );
 }
 
-/** One line of chips that scrolls sideways. */
-export function ChipBar({ children }: { children: ReactNode }): ReactElement {
+/** One line of chips that scrolls sideways, past a `leading` control that stays. */
+export function ChipBar({ leading, children }: { leading?: ReactNode; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.barContent}
+        contentContainerStyle={[styles.barContent, leading ? styles.afterLeading : null]}
       >
         {children}
       </ScrollView>
@@ -74,6 +84,14 @@ const useStyles = makeStyles((colors) => ({
   label: { flexShrink: 1 },
   selected: { backgroundColor: colors.carbon, borderColor: colors.carbon },
   disabled: { opacity: 0.4 },
-  bar: { backgroundColor: colors.paper, borderBottomWidth: 1, borderColor: colors.rule },
+  leading: { paddingHorizontal: space.xs },
+  afterLeading: { paddingLeft: 0 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.paper,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
   barContent: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
 }));

@@ -51,7 +51,6 @@ export function MoneyKeypad(props: Props): ReactElement {
         value={value}
         error={error}
         hint={hint}
-        placeholder="0"
         inputMode="none"
         autoComplete="off"
         autoFocus

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../text/common';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Titles } from './Titles';
 import { makeStyles } from './theme';
 import { size, space } from './tokens';
 
@@ -39,18 +39,9 @@ export function Screen({ title, subtitle, onBack, actions, banner, footer, scrol
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.screen, safeArea]}>
-        <View style={styles.header}>
+        <View style={[styles.header, !onBack && styles.headerAlone]}>
           {onBack && <IconButton icon={ArrowLeft} label={commonText.back} onPress={onBack} />}
-          <View style={[styles.titles, !onBack && styles.titlesAlone]}>
-            <Text role="heading" variant="heading" numberOfLines={1}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" tone="pencil" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <Titles role="heading" variant="heading" numberOfLines={1} title={title} subtitle={subtitle} />
           {actions}
         </View>
         {banner}
@@ -93,8 +84,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  titles: { flex: 1 },
-  titlesAlone: { paddingLeft: space.md },
+  headerAlone: { paddingLeft: space.gutter },
   body: { flex: 1, backgroundColor: colors.desk },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   scrolled: { flexGrow: 1, paddingBottom: space.lg },

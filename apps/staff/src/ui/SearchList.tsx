@@ -1,7 +1,6 @@
-import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Field } from './Field';
+import { SearchField } from './SearchField';
 import { Stack } from './Stack';
 import { size, space } from './tokens';
 
@@ -21,15 +20,7 @@ export function SearchList<Item extends { id: string }>(props: Props<Item>): Rea
   return (
     <>
       <Stack style={[styles.column, styles.search]}>
-        <Field
-          hideLabel
-          icon={Search}
-          label={label}
-          placeholder={label}
-          autoCorrect={false}
-          value={search}
-          onChangeText={onSearch}
-        />
+        <SearchField label={label} value={search} onChange={onSearch} />
       </Stack>
       <FlatList
         data={items}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../text/common';
 import { IconButton } from './IconButton';
 import { Footer } from './Screen';
-import { Text } from './Text';
+import { Titles } from './Titles';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
 import { useTwoPanes } from './useTwoPanes';
@@ -41,16 +41,7 @@ export function Sheet({ title, subtitle, onClose, footer, padded, children }: Pr
         <View style={[styles.stage, centred && styles.stageCentred, { paddingTop: insets.top + space.lg }]}>
           <View style={[styles.sheet, centred ? styles.sheetCentred : { paddingBottom: insets.bottom }]}>
             <View style={styles.header}>
-              <View style={styles.titles}>
-                <Text role="heading" aria-level={2} variant="title">
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="caption" tone="pencil">
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
+              <Titles role="heading" aria-level={2} variant="title" title={title} subtitle={subtitle} />
               <IconButton icon={X} label={commonText.close} onPress={onClose} />
             </View>
             <ScrollView
@@ -84,7 +75,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  sheetCentred: { borderRadius: radius.sheet },
+  sheetCentred: { borderRadius: radius.sheet, borderWidth: 1, borderColor: colors.rule },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -94,7 +85,6 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  titles: { flex: 1 },
   body: { flexGrow: 0 },
   padded: { padding: space.gutter, gap: space.gutter },
 }));

@@ -10,7 +10,7 @@ import { useOnline } from '../../data/useOnline';
 import { useStack } from '../../navigation/useStack';
 import { useSession } from '../../session/useSession';
 import { billText as text } from '../../text/bill';
-import { Figure } from '../../till/Figure';
+import { Due } from '../../till/Due';
 import { Banner, Button, Footer, Stack } from '../../ui';
 import { CloseButton } from './CloseButton';
 import type { BillSheet } from './sheets/billSheet';
@@ -71,7 +71,7 @@ export function BillFooter({ bill, alone, onSheet, onDone }: Props): ReactElemen
   }
   return (
     <Footer>
-      {alone && <Figure rank="due" label={text.remaining} value={bill.remaining} />}
+      {alone && <Due bill={bill} />}
       <Stack row wrap gap="sm">
         {ACTIONS.map(({ name, label, icon }) => (
           <Button

@@ -40,6 +40,7 @@ export function FloorGrid({ groups, unsent, onOpen }: Props): ReactElement {
   return (
     <FlatList
       data={rows}
+      keyboardShouldPersistTaps="handled"
       initialNumToRender={Math.ceil(height / SLIP_PITCH)}
       contentContainerStyle={styles.list}
       renderItem={({ item: { group, index, spots } }) => (

@@ -1,20 +1,14 @@
-import type { Floor } from '@garson/contract';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useCallback, useState } from 'react';
-import { type Place, placeKey } from '../../cart/place';
-import { useDraftPlaces } from '../../cart/useCart';
+import { type Place, takeawaySpots } from '../../cart/place';
 import { useStack } from '../../navigation/useStack';
-import { useOutbox } from '../../outbox/useOutbox';
 import { UnprintedTickets } from '../../printing/UnprintedTickets';
 import { SwitchUserButton } from '../../session/SwitchUserButton';
 import { useSession } from '../../session/useSession';
 import { floorText } from '../../text/floor';
-import { Button, Chip, ChipBar, EmptyState, ErrorState, LoadingState, Screen } from '../../ui';
+import { Button, ErrorState, LoadingState, Screen } from '../../ui';
 import { ConnectionBanner } from './ConnectionBanner';
-import { FloorGrid } from './FloorGrid';
-import { groupsOf, unsentByPlace } from './slips';
+import { Tables } from './Tables';
 import { TakeawaySheet } from './TakeawaySheet';
 import { useFloor } from './useFloor';
 
@@ -35,7 +29,7 @@ export function FloorScreen(): ReactElement {
             <Button
               kind="quiet"
               icon={ShoppingBag}
-              label={floorText.takeaway.title}
+              label={floorText.takeaway.counted(floor.takeaways.length)}
               accessibilityLabel={floorText.takeaway.open}
               onPress={() => setNaming(true)}
             />
@@ -54,62 +48,14 @@ export function FloorScreen(): ReactElement {
       {!floor && (error ? <ErrorState message={error.message} onRetry={refetch} /> : <LoadingState />)}
       {floor && naming && (
         <TakeawaySheet
-          takenLabels={floor.takeaways.map(({ name }) => name)}
+          waiting={takeawaySpots(floor)}
           onClose={() => setNaming(false)}
-          onStart={(takeawayName) => {
+          onOpen={(place) => {
             setNaming(false);
-            open({ takeawayName });
+            open(place);
           }}
         />
       )}
     </Screen>
-  );
-}
-
-const ALL = 'all';
-const MINE = 'mine';
-
-function Tables({ floor, onOpen }: { floor: Floor; onOpen: (place: Place) => void }): ReactElement {
-  const { user, branch } = useSession();
-  const [chosen, setChosen] = useState(ALL);
-  const orders = useOutbox().orders.filter(({ branchId }) => branchId === branch.id);
-  const unsent = unsentByPlace(floor, useDraftPlaces(), orders);
-  const groups = groupsOf(floor, unsent);
-  if (groups.length === 0)
-    return <EmptyState icon={LayoutGrid} title={floorText.empty} detail={floorText.emptyDetail} />;
-
-  const filters = [{ id: ALL, name: floorText.all }, { id: MINE, name: floorText.mine }, ...groups];
-  // The takeaways' chip leaves with the last of them.
-  const filter = filters.some(({ id }) => id === chosen) ? chosen : ALL;
-  const shown =
-    filter === MINE
-      ? groups
-          .map((group) => ({
-            ...group,
-            spots: group.spots.filter(
-              ({ visit, place }) => visit?.waiter?.id === user.id || unsent.has(placeKey(place)),
-            ),
-          }))
-          .filter(({ spots }) => spots.length > 0)
-      : groups.filter(({ id }) => filter === ALL || id === filter);
-
-  return (
-    <>
-      <ChipBar>
-        {filters.map(({ id, name }) => (
-          <Chip key={id} label={name} selected={id === filter} onPress={() => setChosen(id)} />
-        ))}
-      </ChipBar>
-      {shown.length > 0 ? (
-        <FloorGrid key={filter} groups={shown} unsent={unsent} onOpen={onOpen} />
-      ) : (
-        <EmptyState
-          icon={UserRound}
-          title={floorText.noneMine}
-          detail={floorText.noneMineDetail}
-          action={{ label: floorText.showAll, onPress: () => setChosen(ALL) }}
-        />
-      )}
-    </>
   );
 }

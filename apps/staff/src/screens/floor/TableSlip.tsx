@@ -2,13 +2,12 @@ import { formatAmount } from '@garson/domain';
 import Bell from 'lucide-react-native/icons/bell';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import Hand from 'lucide-react-native/icons/hand';
-import Pause from 'lucide-react-native/icons/pause';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Place, Spot } from '../../cart/place';
 import { floorText } from '../../text/floor';
-import { CountBadge, Icon, makeStyles, radius, space, Tap, Text, useColors } from '../../ui';
-import { stateOf, stateWordOf, type Unsent } from './slips';
+import { CountBadge, makeStyles, radius, space, Tap, Text, useColors } from '../../ui';
+import { nameOf, stateOf, stateWordOf, type Unsent } from './slips';
 
 const STATE_TONES = { free: 'free', occupied: 'occupied', billRequested: 'waiting' } as const;
 const UNSENT_TONES = { draft: 'carbon', queued: 'waiting', refused: 'danger' } as const;
@@ -59,18 +58,15 @@ export const TableSlip = memo(function TableSlip({ spot, seated, unsent, onOpen 
     <Tap
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onOpen(place)}
-      style={[styles.slip, { backgroundColor: colors[`${tone}Wash`], borderColor: colors[tone] }]}
+      style={[styles.slip, { backgroundColor: colors[`${tone}Wash`], borderColor: colors[visit ? tone : 'rule'] }]}
     >
       <View style={styles.body}>
         <Text variant="title" numberOfLines={2}>
-          {'takeawayName' in place ? place.takeawayName : spot.label}
+          {nameOf(spot)}
         </Text>
-        <View style={styles.state}>
-          <Text variant="caption" bold={visit !== null} tone={tone}>
-            {stateWordOf(spot)}
-          </Text>
-          {visit?.holding && <Icon icon={Pause} size={14} tone={tone} />}
-        </View>
+        <Text variant="caption" bold={visit !== null} tone={tone}>
+          {visit?.holding && tone === 'occupied' ? floorText.holding : stateWordOf(spot)}
+        </Text>
         {visit && (
           <View style={styles.figures}>
             {total ? (
@@ -108,7 +104,6 @@ export const TableSlip = memo(function TableSlip({ spot, seated, unsent, onOpen 
 const useStyles = makeStyles(() => ({
   slip: { flex: 1, minHeight: 104, borderTopWidth: 4, borderRadius: radius.corner },
   body: { flexGrow: 1, paddingHorizontal: space.sm, paddingTop: space.sm, paddingBottom: 6 },
-  state: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   figures: { marginTop: 'auto' },
   unsent: {
     paddingHorizontal: space.sm,

@@ -1,45 +1,67 @@
 import { foldText, LIMITS, takeawayLabel } from '@garson/domain';
 import { type ReactElement, useState } from 'react';
+import type { Place, Spot } from '../../cart/place';
 import { floorText } from '../../text/floor';
-import { Button, Field, Sheet } from '../../ui';
+import { Badge, Button, Field, Row, Section, Sheet, Stack } from '../../ui';
+import { nameOf, stateWordOf } from './slips';
 
 const text = floorText.takeaway;
 
 interface Props {
-  /** The name is all that the kitchen and the counter have to tell two takeaways apart. */
-  takenLabels: readonly string[];
-  onStart: (name: string) => void;
+  /** Those that are not yet both paid and handed over. */
+  waiting: readonly Spot[];
+  onOpen: (place: Place) => void;
   onClose: () => void;
 }
 
-export function TakeawaySheet({ takenLabels, onStart, onClose }: Props): ReactElement {
+export function TakeawaySheet({ waiting, onOpen, onClose }: Props): ReactElement {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
 
   const start = (): void => {
     const name = typed.normalize('NFC').replace(/\s+/g, ' ').trim();
+    // The name is all that the kitchen and the counter have to tell two takeaways apart.
+    const taken = waiting.some(({ label }) => foldText(label) === foldText(takeawayLabel(name)));
     if (name === '') setError(text.nameMissing);
-    else if (takenLabels.some((taken) => foldText(taken) === foldText(takeawayLabel(name)))) setError(text.nameTaken);
-    else onStart(name);
+    else if (taken) setError(text.nameTaken);
+    else onOpen({ takeawayName: name });
   };
 
   return (
-    <Sheet padded title={text.open} onClose={onClose} footer={<Button large label={text.start} onPress={start} />}>
-      <Field
-        label={text.name}
-        value={typed}
-        error={error}
-        autoFocus
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        maxLength={LIMITS.nameLength}
-        onChangeText={(next) => {
-          setTyped(next);
-          setError(undefined);
-        }}
-        onSubmitEditing={start}
-      />
+    <Sheet title={text.open} onClose={onClose} footer={<Button large label={text.start} onPress={start} />}>
+      <Stack padded>
+        <Field
+          label={text.name}
+          value={typed}
+          error={error}
+          autoFocus={waiting.length === 0}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          maxLength={LIMITS.nameLength}
+          onChangeText={(next) => {
+            setTyped(next);
+            setError(undefined);
+          }}
+          onSubmitEditing={start}
+        />
+      </Stack>
+      {waiting.length > 0 && (
+        <Section title={text.waiting}>
+          {waiting.map((spot) => (
+            <Row
+              key={spot.visit?.id}
+              chevron
+              title={nameOf(spot)}
+              subtitle={stateWordOf(spot)}
+              trailing={
+                spot.visit?.readyCount ? <Badge tone="ready" label={floorText.ready(spot.visit.readyCount)} /> : null
+              }
+              onPress={() => onOpen(spot.place)}
+            />
+          ))}
+        </Section>
+      )}
     </Sheet>
   );
 }

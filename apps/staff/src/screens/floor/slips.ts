@@ -49,6 +49,11 @@ export function groupsOf(floor: Floor, unsent: UnsentByPlace): SlipGroup[] {
   ].filter(({ spots }) => spots.length > 0);
 }
 
+/** Among takeaways, a customer's name is enough. */
+export function nameOf({ place, label }: Spot): string {
+  return 'takeawayName' in place ? place.takeawayName : label;
+}
+
 export function stateOf({ table, visit }: Spot): TableState {
   return table?.state ?? (visit ? 'occupied' : 'free');
 }

@@ -1,6 +1,7 @@
 import type { TicketLine } from '@garson/contract';
 import { KITCHEN_STATUS_NAMES } from '@garson/domain';
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,8 +9,9 @@ import { kitchenText } from '../../text/kitchen';
 import { Icon, makeStyles, radius, space, Tap, Text, type Tone } from '../../ui';
 
 const text = kitchenText.card;
+/** Every status has a mark, so that a tap never rewraps a line and moves the cards beneath it. */
 const MARKS = {
-  new: null,
+  new: { icon: Circle, tone: 'pencil' },
   preparing: { icon: Flame, tone: 'occupied' },
   ready: { icon: Check, tone: 'ready' },
 } as const;
@@ -75,7 +77,7 @@ export function CardLine({ line, dimmed, disabled, onPress }: Props): ReactEleme
       style={[styles.line, status !== 'new' && styles[status]]}
     >
       <Words line={line} qty={line.qty} tone={status === 'ready' ? 'ready' : quiet} />
-      {mark && <Icon icon={mark.icon} tone={mark.tone} size={28} />}
+      <Icon icon={mark.icon} tone={mark.tone} size={24} />
     </Tap>
   );
 }

@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Settings from 'lucide-react-native/icons/settings';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useLive } from '../../data/useLive';
 import { useOnline } from '../../data/useOnline';
 import { useKitchenDisplay } from '../../device/useKitchenDisplay';
@@ -12,7 +12,7 @@ import { useSession } from '../../session/useSession';
 import { kitchenText as text } from '../../text/kitchen';
 import { NotLoaded } from '../../till/NotLoaded';
 import { Button, EmptyState, IconButton, Screen, useTwoPanes } from '../../ui';
-import { CardGrid } from './CardGrid';
+import { CardGrid, type CardGridHandle } from './CardGrid';
 import { ConnectionLost } from './ConnectionLost';
 import { RecallSheet } from './RecallSheet';
 import { Totals } from './Totals';
@@ -33,20 +33,33 @@ export function Display({ station, stations }: { station: Station; stations: rea
   const live = stationId ? ofStation : ofPass;
   const { cards, actions, finished } = useBoard(live.data?.tickets);
   const [recalling, setRecalling] = useState(false);
+  const grid = useRef<CardGridHandle>(null);
   useKitchenAlerts(live.data?.tickets);
+  const withVoids = cards.filter(({ lines }) => lines.some(({ voidedQty }) => voidedQty > 0));
+  const [firstWithVoid] = withVoids;
 
+  const named = stationId ? [] : stations;
   const tools = [
     { icon: Undo2, label: text.recall.title, onPress: () => setRecalling(true) },
     { icon: Ban, label: text.soldOut.title, onPress: () => stack.navigate('SoldOut') },
-    { icon: ChefHat, label: text.station.short, onPress: () => stack.navigate('StationPicker') },
+    // A phone has no room for it, and reaches the picker through the settings.
+    ...(roomy ? [{ icon: ChefHat, label: text.station.short, onPress: () => stack.navigate('StationPicker') }] : []),
     { icon: Settings, label: text.settings, onPress: () => stack.navigate('Settings') },
   ];
 
   function body(): ReactElement {
     const board = cards.length > 0 && (
       <>
-        <Totals cards={cards} />
-        <CardGrid cards={cards} named={stationId ? [] : stations} actions={actions} />
+        <Totals cards={cards}>
+          {firstWithVoid && (
+            <Button
+              kind="danger"
+              label={text.unseenVoids(withVoids.length)}
+              onPress={() => grid.current?.scrollTo(firstWithVoid)}
+            />
+          )}
+        </Totals>
+        <CardGrid ref={grid} cards={cards} named={named} actions={actions} />
       </>
     );
     if (!online) return <ConnectionLost>{board}</ConnectionLost>;
@@ -68,6 +81,7 @@ export function Display({ station, stations }: { station: Station; stations: rea
       {recalling && (
         <RecallSheet
           stationId={stationId}
+          named={named}
           onClose={() => setRecalling(false)}
           onRecall={(ticket) => {
             setRecalling(false);

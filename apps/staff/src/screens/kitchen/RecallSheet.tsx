@@ -7,17 +7,20 @@ import { useSession } from '../../session/useSession';
 import { kitchenText } from '../../text/kitchen';
 import { NotLoaded } from '../../till/NotLoaded';
 import { EmptyState, makeStyles, Sheet, Stack, space, Tap, Text } from '../../ui';
+import type { Station } from './useStation';
 
 const text = kitchenText.recall;
 
 interface Props {
   /** Every station's cards without it. */
   stationId: string | undefined;
+  /** Each card names its station if it is one of these. */
+  named: readonly Station[];
   onRecall: (ticket: Ticket) => void;
   onClose: () => void;
 }
 
-export function RecallSheet({ stationId, onRecall, onClose }: Props): ReactElement {
+export function RecallSheet({ stationId, named, onRecall, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { branch, business } = useSession();
   const finished = useLive('kds.finished', { branchId: branch.id, stationId });
@@ -27,13 +30,22 @@ export function RecallSheet({ stationId, onRecall, onClose }: Props): ReactEleme
       {finished.data?.tickets.length === 0 && <EmptyState icon={Undo2} title={text.none} />}
       {finished.data?.tickets.map((ticket) => (
         <Tap key={ticket.id} onPress={() => onRecall(ticket)} style={styles.row}>
-          <Stack row style={styles.head}>
-            <Text variant="heading">{ticket.tableLabel}</Text>
+          <Stack row>
+            <Text variant="heading" style={styles.label}>
+              {ticket.tableLabel}
+            </Text>
             <Text variant="kitchen" tone="pencil">
-              {ticket.doneAt !== null && formatTime(ticket.doneAt, business.utcOffsetMinutes)}
+              {[
+                named.find(({ id }) => id === ticket.stationId)?.name,
+                ticket.doneAt !== null && formatTime(ticket.doneAt, business.utcOffsetMinutes),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
           </Stack>
-          <Text variant="kitchen">{ticket.lines.map(({ qty, name }) => `${qty} ${name}`).join(', ')}</Text>
+          <Text variant="kitchen" numberOfLines={2}>
+            {ticket.lines.map(({ qty, name }) => `${qty}\u00a0${name}`).join(', ')}
+          </Text>
         </Tap>
       ))}
     </Sheet>
@@ -42,5 +54,5 @@ export function RecallSheet({ stationId, onRecall, onClose }: Props): ReactEleme
 
 const useStyles = makeStyles((colors) => ({
   row: { paddingHorizontal: space.gutter, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.rule },
-  head: { justifyContent: 'space-between' },
+  label: { flex: 1 },
 }));

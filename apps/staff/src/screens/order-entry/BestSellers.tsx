@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { orderText } from '../../text/order';
 import { inRows, makeStyles } from '../../ui';
@@ -8,19 +8,28 @@ import type { Picker } from './usePicker';
 
 const TILE_WIDTH = 120;
 
-function rowsFor(windowHeight: number): number {
+function rowsFor(windowHeight: number, seated: boolean): number {
   if (windowHeight < 500) return 1;
-  return windowHeight < 760 ? 2 : 3;
+  return windowHeight < 760 || seated ? 2 : 3;
+}
+
+interface Props {
+  state: MenuState;
+  picker: Picker;
+  /** A party's orders need the room more than a third row does. */
+  seated: boolean;
 }
 
 /** The items that a phone offers under the thumb without opening the menu. The menu's first ones fill any gap. */
-export const BestSellers = memo(function BestSellers(props: { state: MenuState; picker: Picker }): ReactElement | null {
+export const BestSellers = memo(function BestSellers(props: Props): ReactElement | null {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  // Tiles must not move under the thumb as the first order arrives.
+  const [seated] = useState(props.seated);
   const { menu, bestSellers } = props.state;
   if (!menu) return null;
   const columns = Math.max(3, Math.floor(width / TILE_WIDTH));
-  const items = [...new Set([...bestSellers, ...menu.items])].slice(0, columns * rowsFor(height));
+  const items = [...new Set([...bestSellers, ...menu.items])].slice(0, columns * rowsFor(height, seated));
   return (
     <View role="group" aria-label={orderText.bestSellers} style={styles.grid}>
       {inRows(items, columns).map((row) => (

@@ -11,7 +11,7 @@ import type { Picker } from './usePicker';
 interface Props {
   item: MenuItem;
   picker: Picker;
-  /** Smaller, and without the button for allergens. */
+  /** Smaller, and without the button for allergens, which a long press still opens. */
   compact?: boolean;
 }
 
@@ -25,6 +25,7 @@ const ItemTile = memo(function ItemTile({ item, picker, compact }: Props): React
         aria-label={[item.name, price, count > 0 && orderText.inCart(count)].filter(Boolean).join(', ')}
         disabled={item.soldOut}
         onPress={() => picker.pick(item)}
+        onLongPress={() => picker.inspect(item)}
         style={compact ? styles.compact : styles.tile}
         pressedStyle={styles.chosen}
       >

@@ -2,7 +2,6 @@ import type { Menu, MenuItem } from '@garson/contract';
 import { foldText, groupBy, searchFor } from '@garson/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 import { orderText } from '../../text/order';
@@ -11,12 +10,11 @@ import {
   ChipBar,
   EmptyState,
   ErrorState,
-  Field,
-  IconButton,
   inRows,
   LoadingState,
   makeStyles,
   Row,
+  SearchField,
   space,
 } from '../../ui';
 import { TileRow } from './ItemTile';
@@ -80,18 +78,7 @@ function Pages({ menu, bestSellers, picker, width }: PagesProps): ReactElement {
   return (
     <View style={styles.fill}>
       <View style={[styles.search, !sideways && styles.ruled]}>
-        <Field
-          hideLabel
-          icon={Search}
-          label={orderText.search}
-          placeholder={orderText.search}
-          value={search}
-          onChangeText={setSearch}
-          autoCorrect={false}
-          autoComplete="off"
-          returnKeyType="search"
-          trailing={search ? <IconButton icon={X} label={orderText.clearSearch} onPress={() => setSearch('')} /> : null}
-        />
+        <SearchField label={orderText.search} value={search} onChange={setSearch} />
       </View>
       {sideways && (
         <ChipBar>

@@ -1,9 +1,8 @@
 import type { Bill } from '@garson/contract';
-import { formatAmount, paidPartCount } from '@garson/domain';
+import { paidPartCount } from '@garson/domain';
 import type { ReactElement } from 'react';
-import { billText } from '../../text/bill';
 import { paymentText as text } from '../../text/payment';
-import { Figure } from '../../till/Figure';
+import { Due } from '../../till/Due';
 import { Stack, Stepper, Text } from '../../ui';
 
 interface Props {
@@ -17,12 +16,7 @@ export function DueHeader({ bill, partCount, onPartCount }: Props): ReactElement
   const unpaidParts = bill.parts.length - paidParts;
   return (
     <Stack gap="xs">
-      <Figure rank="due" label={billText.remaining} value={bill.remaining} />
-      {bill.paid > 0 && (
-        <Text bold tone="ready" aria-live="polite">
-          {text.totals(formatAmount(bill.total), formatAmount(bill.paid))}
-        </Text>
-      )}
+      <Due bill={bill} />
       {unpaidParts > 0 && (
         <Stack row>
           <Stack grow gap="xs">

@@ -10,6 +10,7 @@ import { kitchenText } from '../../text/kitchen';
 import { NotLoaded } from '../../till/NotLoaded';
 import { Badge, Banner, Chip, ChipBar, EmptyState, Row, Screen, useToast } from '../../ui';
 import { SearchList } from '../../ui/SearchList';
+import { Dark } from '../kitchen/Dark';
 import { useTableCommand } from '../table/useTableCommand';
 
 const text = kitchenText.soldOut;
@@ -23,6 +24,14 @@ interface Group {
 const ALL: Group = { id: 'all', name: text.all, holds: () => true };
 
 export function SoldOutScreen(): ReactElement {
+  return (
+    <Dark>
+      <SoldOutList />
+    </Dark>
+  );
+}
+
+function SoldOutList(): ReactElement {
   const toast = useToast();
   const offline = useOfflineReason();
   const menu = useLive('menu.get', { branchId: useSession().branch.id });

@@ -58,6 +58,6 @@ const useStyles = makeStyles((colors) => ({
     paddingRight: space.gutter,
     backgroundColor: colors.paper,
   },
-  figures: { flexGrow: 1, alignItems: 'flex-end', alignSelf: 'center', paddingVertical: space.md },
+  figures: { flexGrow: 1, alignItems: 'flex-end', alignSelf: 'center', paddingVertical: space.xs },
   due: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
 }));

@@ -69,11 +69,19 @@ function Table({ spot }: { spot: Spot }): ReactElement {
 
   const pad = (
     <>
-      <Pad spot={spot} visit={visit} menu={menu} picker={picker} onRepeat={repeat} onLine={openLine} />
+      <Pad
+        spot={spot}
+        visit={visit}
+        menu={menu}
+        picker={picker}
+        onRepeat={repeat}
+        onLine={openLine}
+        onGuests={() => setSheet({ name: 'guestCount' })}
+      />
       {spot.visit && spot.openBillIds.length > 0 && (
         <RunningTotal visit={spot.visit} billCount={spot.openBillIds.length} onOpenBill={() => toTill('Bill')} />
       )}
-      {!twoPanes && <BestSellers state={menuState} picker={picker} />}
+      {!twoPanes && <BestSellers state={menuState} picker={picker} seated={spot.visit !== null} />}
       <Footer>
         <MainActions spot={spot} handle={handle} menu={menu} onPay={() => toTill('Payment')} />
       </Footer>

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLive } from '../../data/useLive';
 import { useStack } from '../../navigation/useStack';
 import { SwitchUserButton } from '../../session/SwitchUserButton';
@@ -10,9 +10,10 @@ import { useCan } from '../../session/useCan';
 import { useSession } from '../../session/useSession';
 import { shiftText as text } from '../../text/shift';
 import { BillRow } from '../../till/BillRow';
+import { searchBills } from '../../till/billSearch';
 import { NotLoaded } from '../../till/NotLoaded';
 import { OfflineBanner } from '../../till/OfflineBanner';
-import { Panes, Row, Screen, Section, useTwoPanes } from '../../ui';
+import { Panes, Row, Screen, SEARCH_FROM, SearchField, Section, space, useTwoPanes } from '../../ui';
 import { Shifts } from '../shift/Shifts';
 
 const SHIFT_WIDTH = 460;
@@ -30,11 +31,21 @@ function Records(): ReactElement {
 
 function OpenBills(): ReactElement {
   const open = useLive('bills.open', { branchId: useSession().branch.id });
+  const [search, setSearch] = useState('');
+  const bills = open.data?.bills ?? [];
+  const shown = searchBills(bills, search);
   return (
     <Section title={text.openBills}>
+      {(bills.length >= SEARCH_FROM || search !== '') && (
+        <View style={styles.search}>
+          <SearchField label={text.closedBills.search} value={search} onChange={setSearch} />
+        </View>
+      )}
       {!open.data && <NotLoaded remote={open} />}
-      {open.data?.bills.length === 0 && <Row tone="pencil" title={text.noOpenBills} />}
-      {open.data?.bills.map((bill) => (
+      {open.data && shown.length === 0 && (
+        <Row tone="pencil" title={search ? text.closedBills.noMatch : text.noOpenBills} />
+      )}
+      {shown.map((bill) => (
         <BillRow key={bill.id} bill={bill} />
       ))}
     </Section>
@@ -62,7 +73,11 @@ export function TillScreen(): ReactElement {
     >
       {twoPanes ? (
         <Panes
-          main={<ScrollView tabIndex={0}>{bills}</ScrollView>}
+          main={
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              {bills}
+            </ScrollView>
+          }
           side={
             <ScrollView tabIndex={0}>
               <Shifts />
@@ -79,3 +94,5 @@ export function TillScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.gutter, paddingBottom: space.md } });

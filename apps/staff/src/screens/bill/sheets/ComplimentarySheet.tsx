@@ -21,7 +21,7 @@ interface Props extends BillSheetProps {
 export function ComplimentarySheet({ bill, giving, offered, onDone, onClose }: Props): ReactElement {
   const command = useCommand('bills.complimentary');
   const approval = useApproval();
-  const { lines, worth, picker } = useUnits(offered);
+  const { lines, worth, picker, proceed } = useUnits(offered);
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
 
   const submit = handleSubmit(({ reason }) =>
@@ -31,18 +31,20 @@ export function ComplimentarySheet({ bill, giving, offered, onDone, onClose }: P
     }),
   );
 
-  const label = giving ? text.give : text.undo;
+  const { label, onPress } = proceed ?? { label: giving ? text.give : text.undo, onPress: submit };
   return (
     <CommandSheet
       title={giving ? text.title : text.undo}
       command={approval}
-      confirm={{ label: worth ? label : billText.chooseUnits, detail: worth, disabled: !worth, onPress: submit }}
+      confirm={{ label: worth ? label : billText.chooseUnits, detail: worth, disabled: !worth, onPress }}
       onClose={onClose}
     >
       {picker}
-      <Stack padded>
-        <ReasonField optional control={control} name="reason" usual={giving ? text.reasons : undefined} />
-      </Stack>
+      {!proceed && (
+        <Stack padded>
+          <ReasonField optional control={control} name="reason" usual={giving ? text.reasons : undefined} />
+        </Stack>
+      )}
     </CommandSheet>
   );
 }

@@ -1,6 +1,5 @@
 import { compareText } from '@garson/domain';
 import Merge from 'lucide-react-native/icons/merge';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useCommand } from '../../../data/useCommand';
 import { useLive } from '../../../data/useLive';
@@ -9,11 +8,10 @@ import { billText } from '../../../text/bill';
 import { searchBills } from '../../../till/billSearch';
 import { CommandSheet } from '../../../till/CommandSheet';
 import { NotLoaded } from '../../../till/NotLoaded';
-import { Amount, ChoiceRow, EmptyState, Field, Stack } from '../../../ui';
+import { Amount, ChoiceRow, EmptyState, SEARCH_FROM, SearchField, Stack } from '../../../ui';
 import type { BillSheetProps } from './billSheet';
 
 const text = billText.merge;
-const SEARCH_FROM = 8;
 
 export function MergeSheet({ bill, onDone, onClose }: BillSheetProps): ReactElement {
   const command = useCommand('bills.merge');
@@ -42,14 +40,7 @@ export function MergeSheet({ bill, onDone, onClose }: BillSheetProps): ReactElem
     >
       {(others.length >= SEARCH_FROM || search !== '') && (
         <Stack padded>
-          <Field
-            hideLabel
-            icon={Search}
-            label={text.search}
-            placeholder={text.search}
-            value={search}
-            onChangeText={setSearch}
-          />
+          <SearchField label={text.search} value={search} onChange={setSearch} />
         </Stack>
       )}
       {!open.data && <NotLoaded remote={open} />}

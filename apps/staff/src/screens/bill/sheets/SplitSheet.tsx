@@ -1,5 +1,5 @@
 import type { BillLine } from '@garson/contract';
-import { equalParts, formatAmount, LIMITS } from '@garson/domain';
+import { equalParts, formatAmount, LIMITS, paidPartCount } from '@garson/domain';
 import { type ReactElement, useState } from 'react';
 import { useCommand } from '../../../data/useCommand';
 import { billText } from '../../../text/bill';
@@ -11,18 +11,20 @@ import type { BillSheetProps } from './billSheet';
 
 const text = billText.split;
 const WAYS = (['equally', 'byItem'] as const).map((value) => ({ value, label: text.ways[value] }));
+const SUMS = (['remaining', 'total'] as const).map((value) => ({ value, label: text.of[value] }));
 
 export function SplitSheet({ bill, offered, onDone, onClose }: BillSheetProps & { offered: BillLine[] }): ReactElement {
   const split = useCommand('bills.split');
   const cancel = useCommand('bills.cancelSplit');
   const [way, setWay] = useState<keyof typeof text.ways>('equally');
-  const [parts, setParts] = useState(Math.max(bill.parts.length, 2));
+  const [parts, setParts] = useState(Math.max(bill.parts.length - paidPartCount(bill.parts, bill.paid), 2));
+  const [of, setOf] = useState<keyof typeof text.of>('remaining');
   const { lines, worth, picker } = useUnits(offered);
   const billId = bill.id;
-  const [first, other] = equalParts(bill.total, parts);
+  const [first, other] = equalParts(bill[of], parts);
 
   const submit = async (): Promise<void> => {
-    const result = await split.run(way === 'equally' ? { billId, parts } : { billId, lines });
+    const result = await split.run(way === 'equally' ? { billId, parts, of } : { billId, lines });
     // Whoever asked for their own items is the one standing at the till.
     if (result) onDone(result.newBill ?? result.bill);
   };
@@ -34,7 +36,12 @@ export function SplitSheet({ bill, offered, onDone, onClose }: BillSheetProps & 
   return (
     <CommandSheet
       title={text.title}
-      subtitle={`${billText.total} ${formatAmount(bill.total)}`}
+      subtitle={[
+        `${billText.total} ${formatAmount(bill.total)}`,
+        bill.paid > 0 && `${billText.remaining} ${formatAmount(bill.remaining)}`,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       command={{ pending: split.pending, error: split.error ?? cancel.error }}
       confirm={
         way === 'equally'
@@ -55,9 +62,10 @@ export function SplitSheet({ bill, offered, onDone, onClose }: BillSheetProps & 
             trailing={<Stepper label={text.people} value={parts} min={2} max={LIMITS.splitParts} onChange={setParts} />}
           />
           <Stack padded gap="sm">
-            {first !== undefined && <Figure rank="strong" label={text.part(1)} value={first} />}
-            {other !== undefined && <Figure rank="strong" label={text.otherParts(parts)} value={other} />}
-            {bill.paid > 0 && (
+            {bill.paid > 0 && <Segmented label={text.ofWhat} options={SUMS} value={of} onChange={setOf} />}
+            {first !== undefined && <Figure rank="strong" label={text.firstPart} value={first} />}
+            {other !== undefined && <Figure rank="strong" label={text.otherParts(parts - 1)} value={other} />}
+            {bill.paid > 0 && of === 'total' && (
               <Text variant="caption" tone="pencil">
                 {text.alreadyPaid(formatAmount(bill.paid))}
               </Text>

@@ -9,6 +9,8 @@ import { useOfflineReason } from '../../../data/useOfflineReason';
 import { billText } from '../../../text/bill';
 import { tableText } from '../../../text/table';
 import { Row, Sheet } from '../../../ui';
+import { ItemFacts } from '../../order-entry/ItemFacts';
+import { useMenu } from '../../order-entry/useMenu';
 import { awaitsServing, openLines } from '../lineState';
 import type { Repeat } from '../useRepeat';
 import { useTableCommand } from '../useTableCommand';
@@ -26,6 +28,7 @@ interface Props {
 export function LineSheet({ visit, line, onRepeat, onSheet }: Props): ReactElement {
   const offline = useOfflineReason();
   const serve = useTableCommand('orders.markServed');
+  const item = useMenu().menu?.items.find(({ id }) => id === line.itemId);
   const open = openLines(visit).includes(line);
 
   const markServed = (): void => {
@@ -39,6 +42,7 @@ export function LineSheet({ visit, line, onRepeat, onSheet }: Props): ReactEleme
 
   return (
     <Sheet title={`${line.qty}× ${line.name}`} subtitle={detailOf(line)} onClose={() => onSheet(null)}>
+      {item && <ItemFacts item={item} />}
       {awaitsServing(line) && (
         <Row icon={ConciergeBell} title={text.served} disabledReason={offline} onPress={markServed} />
       )}

@@ -1,11 +1,13 @@
 import type { FloorTable } from '@garson/contract';
+import { foldText, formatAmount, searchFor } from '@garson/domain';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOfflineReason } from '../../../data/useOfflineReason';
 import { floorText } from '../../../text/floor';
 import { tableText } from '../../../text/table';
-import { Banner, Button, Chip, EmptyState, Section, Sheet, Stack, space } from '../../../ui';
+import { Banner, Button, Chip, EmptyState, SearchField, Section, Sheet, Stack, space, useTwoPanes } from '../../../ui';
+import { isLarge } from '../../floor/filters';
 import { useFloor } from '../../floor/useFloor';
 
 interface Props {
@@ -20,12 +22,18 @@ interface Props {
 export function TablePicker({ text, offers, command, onConfirm, onClose }: Props): ReactElement {
   const offline = useOfflineReason();
   const [chosenId, setChosenId] = useState<string>();
-  const areas = (useFloor().data?.areas ?? [])
-    .map((area) => ({ ...area, tables: area.tables.filter(offers) }))
+  const [search, setSearch] = useState('');
+  const matches = searchFor(search);
+  const allAreas = useFloor().data?.areas ?? [];
+  const areas = allAreas
+    .map((area) => ({
+      ...area,
+      tables: area.tables.filter((table) => offers(table) && matches(foldText(table.label))),
+    }))
     .filter(({ tables }) => tables.length > 0);
   const offered = areas.flatMap(({ tables }) => tables);
   const chosen = offered.find(({ id }) => id === chosenId);
-  const mixed = offered.some(({ visit }) => visit) && offered.some(({ visit }) => !visit);
+  const columns = useTwoPanes() ? 4 : 3;
 
   return (
     <Sheet
@@ -46,20 +54,27 @@ export function TablePicker({ text, offers, command, onConfirm, onClose }: Props
         </>
       }
     >
-      {areas.length === 0 && <EmptyState icon={LayoutGrid} title={text.none} />}
+      {isLarge(allAreas) && (
+        <Stack style={styles.search}>
+          <SearchField label={floorText.search} value={search} onChange={setSearch} />
+        </Stack>
+      )}
+      {areas.length === 0 && <EmptyState icon={LayoutGrid} title={search ? floorText.noMatch : text.none} />}
       {areas.map(({ id, name, tables }) => (
         <Section key={id} title={name}>
-          <Stack row wrap gap="sm" style={styles.tables}>
+          <View style={styles.tables}>
             {tables.map((table) => (
-              <Chip
-                key={table.id}
-                label={mixed && table.visit ? `${table.label} · ${floorText.states.occupied}` : table.label}
-                selected={table === chosen}
-                onPress={() => setChosenId(table.id)}
-                style={styles.table}
-              />
+              <View key={table.id} style={[styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` }]}>
+                <Chip
+                  label={table.label}
+                  detail={table.visit ? formatAmount(table.visit.total) : undefined}
+                  selected={table === chosen}
+                  onPress={() => setChosenId(table.id)}
+                  style={styles.table}
+                />
+              </View>
             ))}
-          </Stack>
+          </View>
         </Section>
       ))}
     </Sheet>
@@ -67,6 +82,8 @@ export function TablePicker({ text, offers, command, onConfirm, onClose }: Props
 }
 
 const styles = StyleSheet.create({
-  tables: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
-  table: { minWidth: 76 },
+  search: { paddingHorizontal: space.gutter, paddingTop: space.md },
+  tables: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.md, paddingBottom: space.xs },
+  cell: { padding: space.xs },
+  table: { flexGrow: 1, paddingHorizontal: space.xs },
 });
