@@ -144,6 +144,15 @@ test('a file that is no sound backup of this database is refused, and nothing ch
   expect(readdirSync(r.data)).toEqual(['garson.sqlite']);
 });
 
+test('a server that stood aside comes back when a restore dies half way', SLOW, async () => {
+  const r = await restaurantInFolder();
+  const server = await start('serve', '--data', r.data);
+  const restoring = new Sqlite(join(r.data, 'restore.lock')).exec('begin exclusive');
+  await expect.poll(() => server.health().catch(() => 'aside')).toBe('aside');
+  restoring.close();
+  await expect.poll(() => server.health()).toBe(200);
+});
+
 test('a restore does not pull the file from under another program', SLOW, async () => {
   const r = await restaurantInFolder();
   const backup = join(scratch(), 'backup.sqlite');

@@ -1,9 +1,29 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  Kysely,
+  SqliteDialect,
+  SqliteDriver,
+  type SqliteStatement,
+  type TransactionSettings,
+} from 'kysely';
 import type { Database } from './database';
-import type { Db, Schema } from './schema';
+import type { Schema } from './schema';
 
 const MAX_CACHED_STATEMENTS = 500;
+
+/**
+ * A write takes the file's lock at its start, where SQLite waits for it. Taken after a read, it fails at once whenever
+ * another process, such as `reset-password`, is writing.
+ */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
+  }
+}
 
 /** Opens a SQLite file, or `:memory:`. */
 export function openSqlite(file: string, { readonly = false }: { readonly?: boolean } = {}): Database {
@@ -27,15 +47,14 @@ export function openSqlite(file: string, { readonly = false }: { readonly?: bool
     return statement;
   };
 
-  const db = new Kysely<Schema>({
-    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
-  });
-  const transaction = <Value>(work: (db: Db) => Promise<Value>): Promise<Value> => db.transaction().execute(work);
+  const config = { database: { prepare, close: () => connection.close() } };
+  const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new LockingDriver(config) });
+  const db = new Kysely<Schema>({ dialect });
   return {
     dialect: 'sqlite',
     db,
-    read: transaction,
-    write: transaction,
+    read: (work) => db.transaction().setAccessMode('read only').execute(work),
+    write: (work) => db.transaction().execute(work),
     publish() {},
     onRemoteChange() {},
     close: () => db.destroy(),
