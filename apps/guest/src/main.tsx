@@ -5,6 +5,8 @@ import { App } from './App';
 import { Cart } from './cart/cart';
 import { browserShelf } from './cart/shelf';
 import { TableContext } from './data/table';
+import '@fontsource/ibm-plex-sans/400.css';
+import '@fontsource/ibm-plex-sans/600.css';
 import './ui/base.css';
 
 const tableToken = location.pathname.split('/')[2] ?? '';

@@ -1,18 +1,3 @@
-/* The staff app's files, from the same server. */
-@font-face {
-  font-family: GarsonSans;
-  font-weight: 400;
-  font-display: swap;
-  src: url("/fonts/GarsonSans-Regular.woff2");
-}
-
-@font-face {
-  font-family: GarsonSans;
-  font-weight: 600;
-  font-display: swap;
-  src: url("/fonts/GarsonSans-SemiBold.woff2");
-}
-
 :root {
   --paper: #ffffff;
   --desk: #f7f3ee;
@@ -69,7 +54,7 @@ body {
   color: var(--ink);
   background: var(--paper);
   font:
-    1rem / 1.4 GarsonSans,
+    1rem / 1.4 "IBM Plex Sans",
     system-ui,
     sans-serif;
   font-variant-numeric: tabular-nums;

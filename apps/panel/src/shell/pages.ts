@@ -7,6 +7,7 @@ import {
   LayoutGrid,
   type LucideIcon,
   Printer,
+  QrCode,
   Settings,
   Store,
   TabletSmartphone,
@@ -68,6 +69,13 @@ export const PAGES: PanelPage[] = [
     group: 'restaurant',
     icon: ChefHat,
     Page: page(async () => (await import('../pages/stations/StationsPage')).StationsPage),
+  },
+  {
+    path: '/qr-menu',
+    title: 'QR menü',
+    group: 'restaurant',
+    icon: QrCode,
+    Page: page(async () => (await import('../pages/qr-menu/QrMenuPage')).QrMenuPage),
   },
   {
     path: '/yazicilar',

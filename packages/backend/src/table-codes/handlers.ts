@@ -22,7 +22,7 @@ export const tableCodeHandlers = {
     const tables = await db
       .selectFrom('tables')
       .innerJoin('areas', 'areas.id', 'tables.areaId')
-      .select(['tables.id as tableId', 'label', 'areas.name as areaName', 'token'])
+      .select(['tables.id as tableId', 'label', 'token'])
       .where('tables.branchId', '=', branch.id)
       .where('tables.archivedAt', 'is', null)
       .orderBy('areas.sort')

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { command, query } from '../define';
 import { id, nothing } from '../fields';
 
-const qrCard = z.object({ tableId: id, label: z.string(), areaName: z.string(), url: z.string() });
+const qrCard = z.object({ tableId: id, label: z.string(), url: z.string() });
 
 export type QrCard = z.output<typeof qrCard>;
 

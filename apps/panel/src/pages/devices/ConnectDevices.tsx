@@ -1,12 +1,13 @@
 import { connectLink, isLoopback } from '@garson/client';
-import { Alert, Anchor, Code, Group, List, SegmentedControl, Stack, Text } from '@mantine/core';
-import { WifiOff } from 'lucide-react';
+import { Anchor, Group, List, SegmentedControl, Stack, Text } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
 import { useRead } from '../../data/useRead';
 import { Sheet } from '../../ledger/Ledger';
 import { useSession } from '../../session/useSession';
 import { accountsText } from '../../text/accounts';
+import { LoopbackAlert } from '../../ui/LoopbackAlert';
 import { QrCode } from '../../ui/QrCode';
+import { ToType } from '../../ui/ToType';
 import { Waiting } from '../../ui/Waiting';
 
 const text = accountsText.connect;
@@ -19,22 +20,6 @@ export function ConnectDevices(): ReactElement {
   // Behind a proxy that it was not told of, the server knows only its loopback address, and this page knows better.
   const url = [query.data.url, location.origin].find((address) => !isLoopback(address));
   return url ? <Steps url={url} /> : <LoopbackOnly />;
-}
-
-/** One click selects it all, since a page on plain http may not write to the clipboard. */
-function ToType({ children }: { children: string }): ReactElement {
-  return (
-    <Code
-      fz="md"
-      fw={600}
-      display="block"
-      w="fit-content"
-      mt={4}
-      style={{ userSelect: 'all', overflowWrap: 'anywhere' }}
-    >
-      {children}
-    </Code>
-  );
 }
 
 /** One code at a time, because a camera that sees two takes either. */
@@ -72,19 +57,11 @@ function Steps({ url }: { url: string }): ReactElement {
 
 function LoopbackOnly(): ReactElement {
   return (
-    <Alert color="orange" icon={<WifiOff />} title={text.loopbackTitle}>
-      <Stack gap={12}>
-        <Text>{text.loopback}</Text>
-        <div>
-          <ToType>{text.installedCommand}</ToType>
-          <Text mt={4}>{text.or}</Text>
-          <ToType>{text.checkoutCommand}</ToType>
-        </div>
-        <Text>{text.afterRestart}</Text>
-        <Anchor href="/" target="_blank" underline="always" py={8}>
-          {text.tryHere}
-        </Anchor>
-      </Stack>
-    </Alert>
+    <LoopbackAlert title={text.loopbackTitle}>
+      <Text>{text.afterRestart}</Text>
+      <Anchor href="/" target="_blank" underline="always" py={8}>
+        {text.tryHere}
+      </Anchor>
+    </LoopbackAlert>
   );
 }

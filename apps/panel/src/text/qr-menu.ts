@@ -1,0 +1,43 @@
+export const qrMenuText = {
+  title: 'QR menü',
+  intro: 'Misafirler masadaki kodu okutarak menüyü görür, sipariş verir ve garson çağırır.',
+  ordering: {
+    on: 'QR ile sipariş alınıyor',
+    onDetail: 'Mutfak yetişemiyorsa durdurun. Menü ve çağrılar çalışmaya devam eder.',
+    off: 'QR siparişleri durduruldu',
+    offDetail: 'Misafirler menüyü görebilir ve garson çağırabilir, ama sipariş veremez.',
+    pause: 'Siparişleri durdur',
+    resume: 'Siparişleri aç',
+  },
+  cards: {
+    tab: 'Masa kartları',
+    printAll: 'Tüm kartları yazdır',
+    none: 'Henüz masa yok. Masalar sayfasından ekleyin.',
+    loopback: 'Bu kodlar misafirin telefonunda açılmaz; henüz yazdırmayın',
+    ownAddress: 'İnternetten ulaşılan bir adresiniz varsa sunucuyu --public-url ile o adresi vererek başlatın.',
+    address: (url: string): string =>
+      `Kodlar ${url} adresine gider. Adres değişirse kartları yeniden yazdırmanız gerekir. Önce birini kendi telefonunuzla, misafirin kullanacağı ağdan deneyin.`,
+    code: (table: string): string => `${table} için QR kod`,
+    scan: 'Menü ve sipariş için kameranızla okutun',
+    open: 'Menüyü aç',
+    print: 'Kartı yazdır',
+    renew: 'Kodu yenile',
+    renewWarning: (table: string): string =>
+      `${table} için basılı kart ve fotoğrafları hemen geçersiz olur, o kodla açılmış menüler kapanır. Yeni kartı yazdırıp masaya koymanız gerekir.`,
+  },
+  prices: {
+    tab: 'Fiyat listesi',
+    print: 'Fiyat listesini yazdır',
+    hint: 'İsteyen misafire basılı fiyat listesi vermeniz gerekir. Fiyat değişince yeniden yazdırın.',
+    none: 'Menüde henüz ürün yok. Menü sayfasından ekleyin.',
+    heading: (branch: string, date: string): string => `Fiyat listesi · ${branch} · ${date}`,
+    allergens: (names: string): string => `Alerjenler: ${names}`,
+    noAllergens: 'Alerjen içermez',
+    allergensNotEntered: 'Alerjenleri garsona sorun',
+    alcohol: 'Alkol içerir',
+    pork: 'Domuz ürünü içerir',
+    ingredients: (list: string): string => `İçindekiler: ${list}`,
+    kcal: (calories: number): string => `${calories} kcal`,
+    vat: 'Fiyatlara KDV dahildir.',
+  },
+};
