@@ -22,6 +22,8 @@ test('the demo is a full restaurant in mid-service, with sales behind it', { tim
   expect(new Set(tables.map(({ state }) => state))).toEqual(new Set(['free', 'occupied', 'billRequested']));
   expect((await call('menu.get')).items.length).toBeGreaterThanOrEqual(100);
   expect((await call('kds.pass')).tickets.length).toBeGreaterThan(5);
+  expect((await call('approvals.pending')).orders).toHaveLength(1);
+  expect((await call('requests.open')).requests).toHaveLength(2);
   const { date } = await call('session.today');
   expect((await call('reports.daily', { date: addDays(date, -7) })).orderCount).toBeGreaterThan(20);
 });
