@@ -56,12 +56,20 @@ const selectTables = prepared((db, { branchId }: { branchId: string }) =>
     .orderBy('id'),
 );
 
-const selectPendingOrders = prepared((db, { branchId }: { branchId: string }) =>
-  db.selectFrom('orders').select('tableId').where('branchId', '=', branchId).where('decidedAt', 'is', null),
-);
-
-const selectOpenRequests = prepared((db, { branchId }: { branchId: string }) =>
-  db.selectFrom('requests').select('tableId').where('branchId', '=', branchId).where('handledAt', 'is', null),
+/** A row for each of the guests' orders and requests that staff have yet to answer. */
+const selectUnanswered = prepared((db, { branchId }: { branchId: string }) =>
+  db
+    .selectFrom('orders')
+    .select(['tableId', sql.lit<string>('order').as('kind')])
+    .where('branchId', '=', branchId)
+    .where('decidedAt', 'is', null)
+    .unionAll(
+      db
+        .selectFrom('requests')
+        .select(['tableId', sql.lit('request').as('kind')])
+        .where('branchId', '=', branchId)
+        .where('handledAt', 'is', null),
+    ),
 );
 
 interface Party {
@@ -116,13 +124,10 @@ export async function loadFloor(context: BranchReading): Promise<Floor> {
   const inBranch = { branchId: context.branch.id };
   const parties = await loadParties(context);
   const tables = await selectTables(db, inBranch);
-  const pending = await selectPendingOrders(db, inBranch);
-  const requests = await selectOpenRequests(db, inBranch);
+  const unanswered = groupBy(await selectUnanswered(db, inBranch), ({ kind, tableId }) => `${kind} ${tableId}`);
 
   const tablesByArea = groupBy(tables, ({ areaId }) => areaId);
   const partiesByTable = groupBy(parties, ({ tableId }) => tableId);
-  const pendingByTable = groupBy(pending, ({ tableId }) => tableId);
-  const requestsByTable = groupBy(requests, ({ tableId }) => tableId);
   return {
     areas: (await context.cached(loadAreas)).map((area) => ({
       ...area,
@@ -133,8 +138,8 @@ export async function loadFloor(context: BranchReading): Promise<Floor> {
           label,
           state: tableStateOf(party),
           openBillIds: party?.openBillIds ?? [],
-          pendingApprovals: pendingByTable.get(id)?.length ?? 0,
-          openRequests: requestsByTable.get(id)?.length ?? 0,
+          pendingApprovals: unanswered.get(`order ${id}`)?.length ?? 0,
+          openRequests: unanswered.get(`request ${id}`)?.length ?? 0,
           turn,
           visit: party?.visit ?? null,
         };

@@ -4,8 +4,8 @@ import { type Caller, identify } from '../core/callers';
 import type { Core } from '../core/core';
 import { type Request, runOf } from '../core/request';
 import type { Change } from '../db/database';
-import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/schema';
+import type { Snapshot, Snapshots } from './snapshots';
 
 export interface Sink {
   /** The whole result, as JSON. */
@@ -27,16 +27,13 @@ export type Versions = Pick<Row<'branches'>, 'id' | 'version' | 'setupVersion'>;
 const RETRY_MS = 1000;
 const MAX_REST_MS = 25;
 
-const selectBranch = prepared((db, { branchId }: { branchId: string }) =>
-  db.selectFrom('branches').selectAll().where('id', '=', branchId),
-);
-
 /** One distinct live query. It runs once per change, however many devices watch it. */
 export class Feed {
   readonly subscribers = new Set<Subscriber>();
   /** The branches whose changes concern it. */
   branchIds: readonly string[];
   private readonly core: Core;
+  private readonly snapshots: Snapshots;
   private readonly request: Request;
   private readonly inBranch: boolean;
   private result: { stamp: string; json: string } | undefined;
@@ -44,8 +41,9 @@ export class Feed {
   private state: 'idle' | 'scheduled' | 'running' | 'overtaken' = 'idle';
   private restUntil = 0;
 
-  constructor(core: Core, request: Request, caller: Caller, branchId: string | undefined) {
+  constructor(core: Core, snapshots: Snapshots, request: Request, caller: Caller, branchId: string | undefined) {
     this.core = core;
+    this.snapshots = snapshots;
     this.request = request;
     this.inBranch = branchId !== undefined;
     this.branchIds = branchId === undefined ? caller.branchIds : [branchId];
@@ -70,7 +68,7 @@ export class Feed {
     this.state = 'scheduled';
     const restMs = this.restUntil - performance.now();
     if (restMs > 1) setTimeout(() => this.run(), restMs).unref();
-    else setImmediate(() => this.run());
+    else void this.run();
   }
 
   private async run(): Promise<void> {
@@ -79,12 +77,13 @@ export class Feed {
       return;
     }
     this.state = 'running';
-    const startedAt = performance.now();
     try {
-      const admitted = await this.core.database.read((db) => this.refresh(db));
-      for (const subscriber of admitted) this.deliver(subscriber);
-      // A slow query rests as long as it ran, so that it cannot crowd out the orders that wake it.
-      this.restUntil = performance.now() + Math.min(performance.now() - startedAt, MAX_REST_MS);
+      await this.snapshots.read(this.branchIds, async (snapshot) => {
+        const startedAt = performance.now();
+        for (const subscriber of await this.refresh(snapshot)) this.deliver(subscriber);
+        // A slow query rests as long as it ran, so that it cannot crowd out the orders that wake it.
+        this.restUntil = performance.now() + Math.min(performance.now() - startedAt, MAX_REST_MS);
+      });
     } catch (error) {
       if (error instanceof Refusal) for (const subscriber of this.subscribers) this.drop(subscriber, error);
       else this.retryAfter(error);
@@ -106,9 +105,7 @@ export class Feed {
   }
 
   /** Rights and result come from one snapshot, so nobody is sent anything from after they lost access. */
-  private async refresh(db: Db): Promise<Subscriber[]> {
-    const branches: Row<'branches'>[] = [];
-    for (const branchId of this.branchIds) branches.push(...(await selectBranch(db, { branchId })));
+  private async refresh({ db, branches }: Snapshot): Promise<Subscriber[]> {
     const branch = this.inBranch ? branches[0] : undefined;
     const setupStamp = branches.map(({ setupVersion }) => setupVersion).join();
 

@@ -3,14 +3,17 @@ import type { Core } from '../core/core';
 import { admit, type Request } from '../core/request';
 import type { Change } from '../db/database';
 import { Feed, type Sink, type Subscriber } from './feed';
+import { Snapshots } from './snapshots';
 
 /** Every feed of this process, by business and then by what makes it distinct. */
 export class LiveQueries {
   private readonly core: Core;
+  private readonly snapshots: Snapshots;
   private readonly businesses = new Map<string, Map<string, Feed>>();
 
   constructor(core: Core) {
     this.core = core;
+    this.snapshots = new Snapshots(core.database);
     core.changes.on('change', (change) => this.wake(change));
   }
 
@@ -24,7 +27,7 @@ export class LiveQueries {
     const isShared = operation.access === 'guest' || (operation.branchFrom && !operation.personal);
     const key = JSON.stringify([name, input, isShared ? null : request.credentials.token]);
     const feeds = this.businesses.get(caller.business.id) ?? new Map<string, Feed>();
-    const feed = feeds.get(key) ?? new Feed(this.core, request, caller, branchId);
+    const feed = feeds.get(key) ?? new Feed(this.core, this.snapshots, request, caller, branchId);
     this.businesses.set(caller.business.id, feeds.set(key, feed));
 
     const unsubscribe = (): void => {
