@@ -1,6 +1,6 @@
 import { pathToFileURL } from 'node:url';
 import { build } from './build/build.js';
-import { install, installingFlag } from './checkout/install.js';
+import { install, installingFlag, refuseLinkedClone } from './checkout/install.js';
 import { fromRoot, root } from './checkout/paths.js';
 import { run } from './checkout/programs.js';
 import { TaskFailure } from './checkout/progress.js';
@@ -57,6 +57,7 @@ export async function runTask([name = '', ...args]) {
   try {
     const task = tasks[name];
     if (!task) throw new TaskFailure(`No task is named "${name}". The tasks are ${Object.keys(tasks).join(', ')}.`);
+    refuseLinkedClone();
     await install();
     await task(args);
   } catch (error) {

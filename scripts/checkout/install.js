@@ -3,13 +3,24 @@ import { createRequire } from 'node:module';
 import { withLock } from './lock.js';
 import { fromRoot } from './paths.js';
 import { run } from './programs.js';
-import { step } from './progress.js';
+import { step, TaskFailure } from './progress.js';
 
 /** Set while this script installs, so that npm's `prepare` hook leaves the building to the task that asked. */
 export const installingFlag = 'GARSON_INSTALLING';
 
 // `npm install --global <git URL>` hands its own settings down to the scripts of the clone.
 const here = ['--global=false', '--location=project', `--prefix=${fromRoot()}`];
+
+/**
+ * Without `--install-links`, a global install from git links npm's temporary clone in the package's place and then
+ * deletes the clone. That takes minutes and leaves a broken command, so it is stopped at the start.
+ */
+export function refuseLinkedClone() {
+  const { _PACOTE_NO_PREPARE_: cloning, npm_config_global: global, npm_config_install_links: copies } = process.env;
+  if (cloning && global === 'true' && copies !== 'true') {
+    throw new TaskFailure('npm needs a flag for this: npm install --global --install-links git+<URL>');
+  }
+}
 
 /** Installs the locked packages, unless they are already there and suit this version of Node. */
 export async function install() {
