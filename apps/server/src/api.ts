@@ -17,18 +17,21 @@ export interface ApiOptions {
 export async function api(app: FastifyInstance, { backend, heavy, limitStaffRate }: ApiOptions): Promise<void> {
   const table: Record<string, Operation> = operations;
   const operationOf = new Map(Object.entries(table).map(([name, operation]) => [`/api/${name}`, operation]));
-  operationOf.set('/auth/login', operations['session.signIn']);
 
   await app.register(rateLimit, { global: false });
-  const overLimit = app.createRateLimit({
-    max: LIMITS.requestsPerTenSeconds,
-    timeWindow: 10_000,
-    keyGenerator: (request) =>
-      rateKey(operationOf.get(request.routeOptions.url ?? '') ?? operations['session.signIn'], request),
-  });
+  const limitTo = (max: number): ReturnType<FastifyInstance['createRateLimit']> =>
+    app.createRateLimit({
+      max,
+      timeWindow: 10_000,
+      keyGenerator: (request) =>
+        rateKey(operationOf.get(request.routeOptions.url ?? '') ?? operations['session.signIn'], request),
+    });
+  const anyCall = limitTo(LIMITS.requestsPerTenSeconds);
+  const guestCommand = limitTo(LIMITS.guestCommandsPerTenSeconds);
 
   function route(url: string, name: string, operation: Operation): RouteOptions {
     const limited = limitStaffRate || ['guest', 'public'].includes(operation.access);
+    const overLimit = operation.access === 'guest' && operation.kind === 'command' ? guestCommand : anyCall;
     return {
       method: 'POST',
       url,

@@ -1,5 +1,6 @@
 import { businessCodeProblem, passwordProblem, pinProblem, usernameProblem } from '@garson/domain';
 import { z } from 'zod';
+import { oneLine } from './one-line';
 
 /** The rule is the domain's, so that a form can show the same sentence before anything is sent. */
 function heldTo(problemOf: (value: string) => string | undefined, schema = z.string()): z.ZodString {
@@ -9,7 +10,7 @@ function heldTo(problemOf: (value: string) => string | undefined, schema = z.str
   });
 }
 
-export const businessCode = heldTo(businessCodeProblem, z.string().normalize('NFC').trim());
-export const username = heldTo(usernameProblem, z.string().normalize('NFC').trim());
+export const businessCode = heldTo(businessCodeProblem, z.string().overwrite(oneLine));
+export const username = heldTo(usernameProblem, z.string().overwrite(oneLine));
 export const newPassword = heldTo(passwordProblem);
 export const newPin = heldTo(pinProblem);

@@ -37,4 +37,6 @@ export const LIMITS = {
   nesting: 12,
   /** For each token, table or, before signing in, device or address. */
   requestsPerTenSeconds: 500,
+  /** For each table. Even one that is refused is written down. */
+  guestCommandsPerTenSeconds: 40,
 } as const;

@@ -76,10 +76,12 @@ export function program({ command = [process.execPath, resolve('dist/server/main
     /** Resolves once the server listens, on a free port unless the arguments name one. */
     async start(name, ...args) {
       const { child, exited, stop, stderr } = launch([name, '--port', '0', ...args]);
+      const stdout = [];
+      child.stdout.on('data', (chunk) => stdout.push(chunk));
       const printed = await Promise.race([once(child.stdout, 'data'), exited]);
       if (!Array.isArray(printed)) throw new Error(`The server ended with ${printed}: ${await stderr}`);
       const [url] = /https?:\S+/.exec(String(printed));
-      return { ...clientOf(url), pid: child.pid, stop, stderr };
+      return { ...clientOf(url), pid: child.pid, stop, stdout, stderr };
     },
   };
 }

@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
-import { isRefusalCode, Refusal } from '@garson/domain';
+import { setTimeout } from 'node:timers/promises';
+import { isRefusalCode, LIMITS, Refusal } from '@garson/domain';
 import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/schema';
 import { checkApproval } from './approval';
@@ -51,6 +52,8 @@ export async function runCommand(core: Core, request: Request): Promise<unknown>
   // A revealed secret derives from the token, so a copy sent under another token would be handed a wrong one.
   const boundTo = typeof handler !== 'function' && handler.reveal ? credentials.token : '';
   const storable = JSON.stringify(input, (key, value) => (SECRET_FIELD.test(key) ? undefined : value));
+  // Going through a whole menu takes a while, and so will writing it. Orders that came meanwhile go in between.
+  if (storable.length > LIMITS.bodyBytes) await setTimeout(0);
   const command: Command = {
     ...request,
     clientId,
@@ -75,7 +78,10 @@ export async function runCommand(core: Core, request: Request): Promise<unknown>
     if (error !== refusal) throw error;
     // The refused work is rolled back, and the refusal remembered, so that a delayed copy cannot succeed later.
     // If a copy has succeeded between the two transactions, this finds its outcome instead.
-    return transact(core, command, async () => ({ refused: true, outcome: JSON.stringify(refusal) }));
+    return transact(core, { ...command, setup: false }, async () => ({
+      refused: true,
+      outcome: JSON.stringify(refusal),
+    }));
   });
 
   const value: unknown = JSON.parse(outcome);
