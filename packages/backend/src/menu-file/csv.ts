@@ -8,8 +8,9 @@ const DELIMITERS = [';', ',', '\t', '|'];
 
 /** chardet takes a short Turkish file for Latin-1, but Turkish Excel has only the one legacy code page. */
 function decode(bytes: Uint8Array): string {
-  const encoding = chardet.detect(bytes);
-  return new TextDecoder(encoding?.startsWith('UTF-') ? encoding : 'windows-1254').decode(bytes);
+  const encoding = chardet.detect(bytes) ?? '';
+  // It also takes binary files for UTF-32, which TextDecoder does not have.
+  return new TextDecoder(/^UTF-(8|16)/.test(encoding) ? encoding : 'windows-1254').decode(bytes);
 }
 
 function split(text: string, delimiter: string, rowLimit: number): string[][] {

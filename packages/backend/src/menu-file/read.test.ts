@@ -201,6 +201,7 @@ describe('a file is refused whole', () => {
     ['with no items', async () => csv('Ürün;Fiyat'), 'unreadableFile', /hiç ürün yok/],
     ['with an open quote', async () => csv('Ürün;Fiyat', 'Su;5', '"Çay;25'), 'unreadableFile', /3\. satırda/],
     ['in the old Excel format', async () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'unreadableFile', /\.xls\b/],
+    ['that is not text', async () => Buffer.alloc(4096), 'unreadableFile', /Başlık/],
     ['cut short', async () => (await xlsx([['Ürün']])).subarray(0, 700), 'unreadableFile', /bozuk/],
     ['past 5,000 items', async () => list(5001), 'tooLarge', /5000 ürün/],
     ['past 5 MB', async () => Buffer.alloc(LIMITS.menuFileBytes + 1), 'tooLarge', /5 MB/],
