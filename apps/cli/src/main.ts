@@ -7,6 +7,7 @@ import { addBusinessCommand } from './commands/business';
 import { addMenuCommand } from './commands/menu';
 import { addMoveCommand } from './commands/move';
 import { addPrintAgentCommand } from './commands/print-agent';
+import { addResetPasswordCommand } from './commands/reset-password';
 import { addRestoreCommand } from './commands/restore';
 import { addServeCommands } from './commands/serve';
 import { inTurkish } from './in-turkish';
@@ -21,6 +22,7 @@ const program = inTurkish(new Command('garson-pos'))
 
 addServeCommands(program);
 addBusinessCommand(program);
+addResetPasswordCommand(program);
 addBackupCommand(program);
 addRestoreCommand(program);
 addMoveCommand(program);
