@@ -1,5 +1,6 @@
+import { PINS } from '@garson/backend/testing';
 import { FloorPage } from './pages/floor';
-import { expect, test } from './support/fixtures';
+import { expect, signIn, test } from './support/fixtures';
 
 const ORDERS = '**/api/orders.create';
 const queued = (page) => page.getByText(/Mutfağa iletilmedi/).filter({ visible: true });
@@ -105,4 +106,57 @@ test('an order queued for a party that has since paid never lands on the next on
       .first(),
   ).toBeVisible({ timeout: 40_000 });
   expect(await sold(restaurant)).not.toContain('Adana');
+});
+
+test('a deactivated waiter is signed out over the socket alone, and their order waits for them', async ({
+  device,
+  restaurant,
+}) => {
+  const { page, floor } = await waiter(device);
+  const setActive = (active) => restaurant.mudur.call('users.update', { userId: restaurant.garson.id, active });
+  await page.route('**/api/*', (route) => route.abort());
+  await floor.order('T1', 'Adana');
+  await setActive(false);
+  await expect(page.getByText(/Hesabınız etkin değil/)).toBeVisible();
+
+  await page.unroute('**/api/*');
+  await page.reload();
+  await expect(page.getByText('1 sipariş mutfağa iletilmedi')).toBeVisible();
+  expect(await sold(restaurant)).toEqual([]);
+  await setActive(true);
+  await signIn(page, 'garson');
+  await expect.poll(() => sold(restaurant)).toEqual(['Adana']);
+});
+
+test('two tabs show one queue, which blocks signing out and arrives once', async ({ device, restaurant, server }) => {
+  const { page, floor } = await waiter(device);
+  const second = await page.context().newPage();
+  await second.goto(server.url);
+  await new FloorPage(second).tab('Ayarlar').click();
+  await server.stop();
+  await floor.order('T1', 'Adana');
+  const signOut = second.getByRole('button', { name: 'Çıkış yap' });
+  await expect(signOut).toBeDisabled();
+
+  await server.start();
+  await expect(signOut).toBeEnabled();
+  await expect(queued(page)).toHaveCount(0);
+  expect(await sold(restaurant)).toEqual(['Adana']);
+});
+
+test('a device that is locked while offline takes orders, and sends them once the PIN is checked', async ({
+  device,
+  restaurant,
+}) => {
+  const { page, floor } = await waiter(device);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Kullanıcı değiştir' }).click();
+  await page.getByRole('button', { name: /Ece/ }).click();
+  await page.getByLabel('PIN', { exact: true }).fill(PINS.garson2);
+  await page.getByRole('button', { name: 'Aç', exact: true }).click();
+  await floor.order('T1', 'Adana');
+
+  await page.context().setOffline(false);
+  await expect(floor.tile('T1')).toHaveAccessibleName(/Dolu.*Ece/);
+  expect(await sold(restaurant)).toEqual(['Adana']);
 });

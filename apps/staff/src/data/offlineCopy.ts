@@ -4,8 +4,8 @@ import type { StoredValues } from '../storage/storedValues';
 
 export const COPY_PREFIX = 'copy:';
 
-/** What an order is taken from. Payments and reports are never written to the device. */
-const COPIED: readonly QueryName[] = ['menu.get', 'floor.list', 'visits.get'];
+/** What an order is taken from, and who may take it. Payments and reports are never written to the device. */
+const COPIED: readonly QueryName[] = ['menu.get', 'floor.list', 'visits.get', 'session.colleagues'];
 const WRITE_EVERY_MS = 2_000;
 
 export interface Snapshot<Data = unknown> {

@@ -2,6 +2,7 @@ import { ServerLink } from '../data/serverLink';
 import { createOrderQueue, type OrderQueue } from '../outbox/orderQueue';
 import type { StaffOrder } from '../outbox/queueSlice';
 import { SessionControl } from '../session/sessionControl';
+import { Unlocker } from '../session/unlocker';
 import { createStoredValues, type StoredValues } from '../storage/storedValues';
 import type { DeviceServices } from './services';
 import { type AppStore, createStore } from './store';
@@ -14,6 +15,7 @@ export interface Device {
   link: ServerLink;
   queue: OrderQueue;
   session: SessionControl;
+  unlocker: Unlocker;
 }
 
 /** Reads only the disk, so the app starts as fast without a connection as with one. */
@@ -28,8 +30,14 @@ export async function startDevice(services: DeviceServices): Promise<Device> {
   const store = createStore(stored, { api: () => link.api, values: () => values, clock });
   const values: StoredValues = createStoredValues(store, storage);
   const queue = createOrderQueue({ store, storage, clock, saved: Object.values(saved) });
-  const link: ServerLink = new ServerLink({ services, store, values, onReconnect: () => queue.outbox.retryNow() });
+  const onReconnect = (): void => {
+    queue.outbox.retryNow();
+    void unlocker.checkClaims();
+  };
+  const link: ServerLink = new ServerLink({ services, store, values, onReconnect });
   const session = new SessionControl({ services, store, values, link, outbox: queue.outbox });
+  const unlocker: Unlocker = new Unlocker({ services, store, link, outbox: queue.outbox, session });
   session.resume(secret);
-  return { services, store, values, link, queue, session };
+  session.lockIfItIdles();
+  return { services, store, values, link, queue, session, unlocker };
 }

@@ -8,6 +8,8 @@ export interface OrderDetails {
   /** The stored cart that the order was made from, and the key that it was under. */
   cart: Cart;
   cartKey: string;
+  /** Set if it was taken while its author's PIN was still unchecked. */
+  claimId?: string | undefined;
 }
 
 export type StaffOrder = QueuedOrder & OrderDetails;

@@ -1,30 +1,8 @@
 import { PASSWORD, PINS } from '@garson/backend/testing';
 import { newUuid } from '@garson/client';
 import { screen, waitFor } from '@testing-library/react-native';
-import { type App, press, renderApp, type } from '../testing/renderApp';
-
-const queue = (app: App) => app.device.store.getState().queue.map(({ state }) => state);
-const drained = (app: App) => waitFor(() => expect(queue(app)).toEqual([]));
-
-/** What the server has, as `item by author`. */
-async function onServer({ restaurant }: App, label = 'T1') {
-  const { visit } = await restaurant.onFloor(label);
-  if (!visit) return [];
-  const { orders } = await restaurant.patron.call('visits.get', { visitId: visit.id });
-  return orders.map(({ lines, takenBy }) => `${lines.map(({ name }) => name)} by ${takenBy}`);
-}
-
-async function addToCart(item: string) {
-  await press('Sipariş ekle');
-  await type('Ürün ara', item);
-  await press(new RegExp(`^${item}, `));
-}
-
-async function send(item: string) {
-  await addToCart(item);
-  await press('Gönder');
-  await screen.findByRole('button', { name: 'Sipariş ekle' });
-}
+import { addToCart, drained, onServer, queue, send } from '../testing/orders';
+import { press, renderApp, type } from '../testing/renderApp';
 
 async function atTable(options?: Parameters<typeof renderApp>[1]) {
   const app = await renderApp('garson', options);
@@ -149,11 +127,7 @@ test("a forced sign-out keeps the queue, and a manager sends it in its author's 
   const app = await atTable();
   await app.goOffline();
   await send('Ayran');
-  await app.restaurant.db
-    .updateTable('users')
-    .set({ active: false })
-    .where('id', '=', app.restaurant.garson.id)
-    .execute();
+  await app.restaurant.mudur.call('users.update', { userId: app.restaurant.garson.id, active: false });
   await app.goOnline();
   await screen.findByText('Oturumunuz kapatıldı');
   await screen.findByText('1 sipariş mutfağa iletilmedi');

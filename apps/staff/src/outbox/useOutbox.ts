@@ -6,7 +6,7 @@ import { useSessionState } from '../session/useSession';
 import { mayDiscard, mayRelease } from './queueRights';
 import type { OrderDetails, StaffOrder } from './queueSlice';
 
-type NewOrder = Omit<OrderDetails, 'cartKey'> & { payload: Input<'orders.create'> };
+type NewOrder = Omit<OrderDetails, 'cartKey' | 'claimId'> & { payload: Input<'orders.create'> };
 
 /** Each action resolves to whether it was done. If not, nothing has changed. */
 export interface OutboxView {
@@ -17,7 +17,7 @@ export interface OutboxView {
   /** Turns a refused order back into a stored cart, which must have a new `clientId`. */
   takeBack(clientId: string, cartKey: string, cart: unknown): Promise<boolean>;
   discard(clientId: string): Promise<boolean>;
-  /** A manager sends an order that its author cannot. */
+  /** Sends an order that would not go by itself. */
   release(clientId: string): Promise<boolean>;
 }
 
@@ -35,6 +35,7 @@ export function useOutbox(): OutboxView {
   const actions = useMemo<Omit<OutboxView, 'orders'>>(() => {
     const { outbox } = queue;
     const { id, name } = session.profile.user;
+    const { branchId, claimId } = session;
     const passes = (clientId: string, rule: (order: StaffOrder) => boolean): boolean =>
       outbox.list().some((order) => order.clientId === clientId && rule(order));
 
@@ -44,7 +45,7 @@ export function useOutbox(): OutboxView {
         const payload = { ...order.payload, authorId: id, takenAt: Math.round(link.api.serverNow()) };
         const author = { id, name };
         const saved = await succeeds(
-          outbox.enqueue({ ...order, clientId, payload, cartKey, author, branchId: session.branchId }),
+          outbox.enqueue({ ...order, clientId, payload, cartKey, author, branchId, claimId }),
         );
         if (saved) void values.set(cartKey, undefined);
         return saved;

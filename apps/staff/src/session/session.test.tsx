@@ -59,21 +59,29 @@ test('an owner changes branch, and signing out leaves no menu or floor on the de
   expect(app.device.values.keys('copy:')).toEqual([]);
 });
 
-test('an idle device locks, stays locked through a restart, and takes orders while offline', async () => {
-  const app = await renderApp('garson', {
-    before: ({ db }) => db.updateTable('branches').set({ idleLockSeconds: 60 }).execute(),
-  });
-  await app.pass(57_000);
-  await screen.findByRole('heading', { name: 'Masalar' });
-  await app.pass(3_000);
-  await screen.findByRole('heading', { name: 'Kim kullanıyor?' });
+test('a waiter changes their own password and PIN, and a slip keeps what was typed', async () => {
+  const { restaurant } = await renderApp('garson');
+  await press('Ayarlar', 'tab');
+  await press('Şifremi değiştir');
+  await type('Şu anki şifre', 'yanlış');
+  await type('Yeni şifre', 'yepyeni-şifre');
+  await press('Kaydet');
+  await screen.findByText('Yazdıklarınız aynı değil.');
+  await type('Yeni şifre (tekrar)', 'yepyeni-şifre');
+  await press('Kaydet');
+  await screen.findByText('Şu anki şifrenizi yanlış yazdınız.');
+  await type('Şu anki şifre', PASSWORD);
+  await press('Kaydet');
+  await screen.findByText('Şifreniz değişti');
 
-  await app.device.values.set('written', true);
-  await app.restart('down');
-  await press('Ali olarak devam et');
-  await screen.findByRole('button', { name: /^T1, / });
-  await app.goOnline();
-  await screen.findByRole('heading', { name: 'Kim kullanıyor?' });
+  await press('PIN’imi değiştir');
+  await type('Şu anki şifre', 'yepyeni-şifre');
+  for (const label of ['Yeni PIN', 'Yeni PIN (tekrar)']) await type(label, '9753');
+  await press('Kaydet');
+  await screen.findByText('PIN’iniz değişti');
+  const { branchId, garson, garson2 } = restaurant;
+  const switched = await garson2.call('session.switchUser', { branchId, userId: garson.id, pin: '9753' });
+  expect(switched.user.name).toBe('Ali');
 });
 
 test('a connect link changes the server only after asking', async () => {

@@ -9,7 +9,7 @@ import { sendsByItself } from '../outbox/queueRights';
 import type { OrderDetails } from '../outbox/queueSlice';
 import type { StoredValues } from '../storage/storedValues';
 import { sessionText } from '../text/session';
-import { type Session, sessionSlice } from './sessionSlice';
+import { idleLockMs, type Session, sessionSlice } from './sessionSlice';
 
 const SESSION_KEY = 'session';
 const DEVICE_KEY = 'deviceId';
@@ -22,6 +22,8 @@ interface Parts {
   link: ServerLink;
   outbox: Outbox<OrderDetails>;
 }
+
+export type Proof = Omit<Input<'session.switchUser'>, 'branchId'>;
 
 const branchFor = ({ branches }: Profile, wantedId: string | undefined): string | undefined =>
   (branches.find(({ id }) => id === wantedId) ?? branches[0])?.id;
@@ -54,14 +56,25 @@ export class SessionControl {
     const { services, link, values } = this.parts;
     const device = { deviceName: host.deviceName, deviceId: values.get<string>(DEVICE_KEY) };
     const auth = services.createAuthClient(link.serverUrl);
-    await this.begin(await auth.signIn({ ...credentials, ...device }), []);
+    await this.begin(await auth.signIn({ ...credentials, ...device }), { crew: [], locked: false });
   }
 
-  async switchUser(proof: Omit<Input<'session.switchUser'>, 'branchId'>): Promise<void> {
+  /** With a claim's id this confirms that claim, and opens the device only if it is still in the same hands. */
+  async switchUser(proof: Proof, claimId?: string): Promise<void> {
     const { current } = this;
     if (!current) return;
-    const previous = this.parts.link.api;
-    await this.begin(await previous.call('session.switchUser', { ...proof, branchId: current.branchId }), current.crew);
+    const { link, store, outbox } = this.parts;
+    const previous = link.api;
+    const signedIn = await previous.call('session.switchUser', { ...proof, branchId: current.branchId });
+
+    const stillQueued = (current.provenClaimIds ?? []).filter((id) =>
+      outbox.list().some((order) => order.claimId === id),
+    );
+    await this.begin(signedIn, {
+      crew: current.crew,
+      locked: claimId !== undefined && claimId !== store.getState().session.claim?.id,
+      provenClaimIds: claimId ? [...stillQueued, claimId] : stillQueued,
+    });
     // Unanswered, this leaves a token that no device holds; the panel can end it.
     previous.call('session.signOut', {}).catch(() => undefined);
   }
@@ -90,6 +103,12 @@ export class SessionControl {
 
   lock(): void {
     this.change({ locked: true });
+    this.parts.store.dispatch(sessionSlice.actions.claimed(null));
+  }
+
+  /** At a start nobody knows how long the device has lain idle. */
+  lockIfItIdles(): void {
+    if (this.current && idleLockMs(this.current) > 0) this.lock();
   }
 
   private get current(): Session | null {
@@ -101,13 +120,16 @@ export class SessionControl {
     if (count > 0) throw new Error(sessionText.queueNotEmpty(count));
   }
 
-  private async begin({ token, deviceId, ...profile }: SignedIn, crew: string[]): Promise<void> {
+  private async begin(
+    { token, deviceId, ...profile }: SignedIn,
+    carried: Pick<Session, 'crew' | 'locked' | 'provenClaimIds'>,
+  ): Promise<void> {
     const { services, values, outbox } = this.parts;
     const queuedFor = outbox.list().find(({ author }) => author.id === profile.user.id)?.branchId;
     const branchId = branchFor(profile, this.current?.branchId ?? queuedFor ?? values.get(BRANCH_KEY));
     if (!branchId) throw new Error(sessionText.noBranch);
     const id = services.newId();
-    const session = { id, profile, branchId, crew: [...new Set([...crew, profile.user.id])], locked: false };
+    const session = { ...carried, id, profile, branchId, crew: [...new Set([...carried.crew, profile.user.id])] };
     await services.vault.write(`${id} ${token}`).catch(() => Promise.reject(new Error(sessionText.tokenNotSaved)));
     await Promise.all([values.set(SESSION_KEY, session), values.set(DEVICE_KEY, deviceId)]);
     this.open(session, token);

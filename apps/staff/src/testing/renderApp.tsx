@@ -15,6 +15,10 @@ import { openSqliteConnection } from './sqliteConnection';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// A real backend pushes whenever it likes, as on a device, so these tests wait for what they expect. React's demand
+// that every update comes inside act() is for tests that control all updates.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
 const closers: (() => Promise<void>)[] = [];
 afterEach(async () => {
   for (const close of closers.splice(0)) await close();

@@ -7,6 +7,8 @@ export const queueText = {
   willSend: 'Bağlantı gelince kendiliğinden gönderilir.',
   stranded: (author: string): string =>
     `${author} giriş yapınca gönderilir. Bir müdür de gönderebilir ya da silebilir.`,
+  unproven: (author: string): string =>
+    `Alındığı sırada girilen PIN doğrulanmadı. ${author} ya da bir müdür, Bekleyen siparişler’den gönderebilir.`,
   retryAll: 'Şimdi dene',
   send: 'Gönder',
   edit: 'Masada düzenle',

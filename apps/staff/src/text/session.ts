@@ -45,7 +45,8 @@ export const sessionText = {
     byPassword: 'Şifreyle gir',
     byPin: 'PIN ile gir',
     offline: 'Bağlantı yok',
-    offlineDetail: 'Kullanıcı değiştirmek için bağlantı gerekir. Sipariş almaya devam edebilirsiniz.',
-    continueAs: (name: string): string => `${name} olarak devam et`,
+    offlineDetail:
+      'Yine de PIN’inizle girip sipariş alabilirsiniz. Bağlantı gelince PIN kontrol edilir ve siparişler gönderilir.',
+    claimRefused: (name: string): string => `${name} için giriş doğrulanamadı`,
   },
 };

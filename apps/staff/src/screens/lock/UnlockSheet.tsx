@@ -1,5 +1,5 @@
 import type { Colleague } from '@garson/contract';
-import { ROLE_NAMES, signsInByPin } from '@garson/domain';
+import { pinProblem, ROLE_NAMES, signsInByPin } from '@garson/domain';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useDevice } from '../../device/deviceContext';
@@ -11,13 +11,13 @@ import { PinPad } from '../../ui/PinPad';
 const text = sessionText.lock;
 
 export function UnlockSheet({ colleague, onClose }: { colleague: Colleague; onClose: () => void }): ReactElement {
-  const { session } = useDevice();
+  const { unlocker } = useDevice();
   const hasUsablePin = colleague.hasPin && signsInByPin(colleague.role);
   const [byPin, setByPin] = useState(hasUsablePin);
   const { control, handleSubmit, setError, reset, formState } = useForm({ defaultValues: { secret: '' } });
 
   const submit = handleSubmit(({ secret }) =>
-    session.switchUser({ userId: colleague.id, [byPin ? 'pin' : 'password']: secret }).catch(({ message }: Error) => {
+    unlocker.unlock(colleague, byPin ? { pin: secret } : { password: secret }).catch(({ message }: Error) => {
       if (byPin) reset();
       setError('secret', { message });
     }),
@@ -39,7 +39,7 @@ export function UnlockSheet({ colleague, onClose }: { colleague: Colleague; onCl
         <Controller
           control={control}
           name="secret"
-          rules={{ required: text.pinMissing }}
+          rules={{ required: text.pinMissing, validate: pinProblem }}
           render={({ field: { value, onChange }, fieldState: { error } }) => (
             <PinPad label={text.pin} value={value} error={error?.message} onChange={onChange} onSubmit={submit} />
           )}

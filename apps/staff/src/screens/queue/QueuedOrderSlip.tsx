@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useState } from 'react';
 import { placeOfOrder } from '../../cart/place';
 import { useStack } from '../../navigation/useStack';
-import { isStranded, mayDiscard, mayRelease } from '../../outbox/queueRights';
+import { isStranded, isUnproven, mayDiscard, mayRelease } from '../../outbox/queueRights';
 import type { StaffOrder } from '../../outbox/queueSlice';
 import { useOutbox } from '../../outbox/useOutbox';
 import { useCan } from '../../session/useCan';
@@ -25,7 +25,8 @@ export function QueuedOrderSlip({ order }: { order: StaffOrder }): ReactElement 
   const { tableLabel, author, payload, cart, lastError } = order;
   const refused = order.state === 'refused';
   const { utcOffsetMinutes } = session.profile.business;
-  const outlook = isStranded(session, order) ? text.stranded(author.name) : text.willSend;
+  const whyStranded = isUnproven(session, order) ? text.unproven : text.stranded;
+  const outlook = isStranded(session, order) ? whyStranded(author.name) : text.willSend;
   const action = (label: string, kind: 'primary' | 'danger', onPress: () => void): ReactElement => (
     <Button grow kind={kind} label={label} accessibilityLabel={text.of(label, tableLabel)} onPress={onPress} />
   );

@@ -1,11 +1,7 @@
-import { ROLE_NAMES } from '@garson/domain';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Server from 'lucide-react-native/icons/server';
-import UserRound from 'lucide-react-native/icons/user-round';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { useOfflineReason } from '../../data/useOfflineReason';
 import { useOnline } from '../../data/useOnline';
 import { useDevice } from '../../device/deviceContext';
 import { useBack } from '../../navigation/useBack';
@@ -20,28 +16,19 @@ import { settingsText as text } from '../../text/settings';
 import { Badge, Button, Row, Screen, Section, Stack } from '../../ui';
 import { KitchenLinks } from '../kitchen/KitchenLinks';
 import { BranchChoice } from './BranchChoice';
+import { OwnAccount } from './OwnAccount';
 
 export function SettingsScreen(): ReactElement {
   const { session, link } = useDevice();
-  const { user, business, branch } = useSession();
+  const { business, branch } = useSession();
   const stack = useStack();
   const online = useOnline();
   const queued = useOutbox().orders.length;
   const blocked = useQueueBlock();
-  const needsServer = useOfflineReason();
 
   return (
     <Screen scroll title={text.title} subtitle={`${business.name} · ${branch.name}`} onBack={useBack()}>
-      <Section title={text.account}>
-        <Row icon={UserRound} title={user.name} subtitle={`${ROLE_NAMES[user.role]} · ${user.username}`} />
-        <Row
-          icon={UsersRound}
-          title={sessionText.switchUser}
-          subtitle={text.switchUserHint}
-          disabledReason={needsServer}
-          onPress={() => session.lock()}
-        />
-      </Section>
+      <OwnAccount />
       <BranchChoice />
       <KitchenLinks />
       <PrinterStatus />

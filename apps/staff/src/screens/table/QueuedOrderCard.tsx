@@ -9,11 +9,12 @@ import { LineRow } from '../../cart/LineRow';
 import type { Place } from '../../cart/place';
 import { useCart, useCartHandle } from '../../cart/useCart';
 import { useNewId } from '../../data/useNewId';
-import { isStranded, mayDiscard } from '../../outbox/queueRights';
+import { isStranded, isUnproven, mayDiscard } from '../../outbox/queueRights';
 import type { StaffOrder } from '../../outbox/queueSlice';
 import { useOutbox } from '../../outbox/useOutbox';
 import { useSessionState } from '../../session/useSession';
 import { commonText } from '../../text/common';
+import { queueText } from '../../text/queue';
 import { tableText } from '../../text/table';
 import { Banner, Button, Sheet, Stack, Text, useToast } from '../../ui';
 
@@ -23,6 +24,7 @@ const text = tableText.queued;
 export function QueuedOrderCard({ order, place }: { order: StaffOrder; place: Place }): ReactElement {
   const session = useSessionState();
   const refused = order.state === 'refused';
+  const whyStranded = isUnproven(session, order) ? queueText.unproven : text.stranded;
   return (
     <View>
       {refused && <Banner title={text.refused} detail={order.lastError ?? undefined} />}
@@ -32,7 +34,7 @@ export function QueuedOrderCard({ order, place }: { order: StaffOrder; place: Pl
           tone="waiting"
           icon={CloudUpload}
           title={text.waiting}
-          detail={isStranded(session, order) ? text.stranded(order.author.name) : text.waitingDetail}
+          detail={isStranded(session, order) ? whyStranded(order.author.name) : text.waitingDetail}
         />
       )}
       {order.cart.lines.map((line) => (
