@@ -231,3 +231,17 @@ test("on the test slip, only the row of the printer's own code page reads right"
   expect(text.match(/^ *\d+:/gm)).toHaveLength(5);
   expect(text).toContain('|..............32..............|');
 });
+
+test('a bill whose every line is voided prints with a total of 0', async () => {
+  const r = await restaurant();
+  await addPrinter(r);
+  const { billId } = await r.order('T1', 'Adana');
+  const { lines } = await r.mudur.call('bills.get', { billId });
+  const everything = lines.map(({ id, qty }) => ({ lineId: id, qty }));
+  await r.mudur.call('bills.void', { billId, lines: everything, kind: 'cancelled', reason: 'Vazgeçti' });
+  await r.garson.call('printJobs.enqueue', { billId });
+
+  const [slip] = await slipsOf(r, 'bill');
+  expect(slip).toMatch(/TOPLAM +0,00 TL/);
+  expect(slip).not.toContain('Adana');
+});

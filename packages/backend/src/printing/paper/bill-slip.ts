@@ -14,7 +14,7 @@ function itemRows(lines: BillLine[]): Block[] {
     qty: same.reduce((units, { qty }) => units + qty, 0),
     total: sum(same.map(({ total }) => total)),
   }));
-  const qtyWidth = Math.max(...items.map(({ qty }) => `${qty}`.length));
+  const qtyWidth = Math.max(0, ...items.map(({ qty }) => `${qty}`.length));
   const indent = ' '.repeat(qtyWidth + 1);
 
   return items.flatMap(({ qty, name, options, unitPrice, complimentary, total }): Block[] => {
