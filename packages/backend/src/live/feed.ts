@@ -1,4 +1,4 @@
-import { Refusal } from '@garson/domain';
+import { MINUTE_MS, Refusal } from '@garson/domain';
 import { assertWorksIn } from '../core/branch-scope';
 import { type Caller, identify } from '../core/callers';
 import type { Core } from '../core/core';
@@ -26,6 +26,8 @@ export type Versions = Pick<Row<'branches'>, 'id' | 'version' | 'setupVersion'>;
 
 const RETRY_MS = 1000;
 const MAX_REST_MS = 25;
+/** Results also change with time alone: a paid takeaway leaves the floor, and a finished card the recall list. */
+const MAX_AGE_MS = MINUTE_MS;
 
 /** One distinct live query. It runs once per change, however many devices watch it. */
 export class Feed {
@@ -36,7 +38,7 @@ export class Feed {
   private readonly snapshots: Snapshots;
   private readonly request: Request;
   private readonly inBranch: boolean;
-  private result: { stamp: string; json: string } | undefined;
+  private result: { stamp: string; readAt: number; json: string } | undefined;
   private seenStamp = '';
   private state: 'idle' | 'scheduled' | 'running' | 'overtaken' = 'idle';
   private restUntil = 0;
@@ -58,7 +60,7 @@ export class Feed {
   }
 
   isBehind(branches: readonly Versions[]): boolean {
-    return this.seenStamp !== this.stampOf(branches.filter(({ id }) => this.branchIds.includes(id)));
+    return this.isOld() || this.seenStamp !== this.stampOf(branches.filter(({ id }) => this.branchIds.includes(id)));
   }
 
   /** Changes that come while a run is due or under way are merged into one more run. */
@@ -117,12 +119,12 @@ export class Feed {
 
     const caller = admitted[0]?.checked?.caller;
     const stamp = this.stampOf(branches);
-    if (caller && this.result?.stamp !== stamp) {
+    if (caller && (this.result?.stamp !== stamp || this.isOld())) {
       const reading = branch
         ? this.core.branchReading(db, caller.business, branch)
         : this.core.reading(db, caller.business);
       const json = JSON.stringify(await runOf(this.request)({ ...reading, ...caller.identity }, this.request.input));
-      this.result = { stamp, json: json === this.result?.json ? this.result.json : json };
+      this.result = { stamp, readAt: reading.now, json: json === this.result?.json ? this.result.json : json };
       if (!branch) this.branchIds = caller.branchIds;
     }
     this.seenStamp = stamp;
@@ -156,6 +158,10 @@ export class Feed {
 
   private drop(subscriber: Subscriber, refusal: Refusal): void {
     if (this.subscribers.has(subscriber)) subscriber.sink.error(refusal);
+  }
+
+  private isOld(): boolean {
+    return this.result !== undefined && Math.abs(this.core.env.now() - this.result.readAt) >= MAX_AGE_MS;
   }
 
   private stampOf(branches: readonly Versions[]): string {

@@ -45,7 +45,7 @@ export class LiveQueries {
     return unsubscribe;
   }
 
-  /** Looks at the version rows, for changes whose notification was lost or that another program made. */
+  /** Looks at the version rows, for changes whose notification was lost or that another program made, and at the clock. */
   async catchUp(): Promise<void> {
     if (this.businesses.size === 0) return;
     const branches = await this.core.database.db
