@@ -75,7 +75,7 @@ export async function runCommand(core: Core, request: Request): Promise<unknown>
       throw error;
     }
   }).catch((error: unknown) => {
-    if (error !== refusal) throw error;
+    if (error !== refusal) return outcomeDespite(error, core, command);
     // The refused work is rolled back, and the refusal remembered, so that a delayed copy cannot succeed later.
     // If a copy has succeeded between the two transactions, this finds its outcome instead.
     return transact(core, { ...command, setup: false }, async () => ({
@@ -87,6 +87,23 @@ export async function runCommand(core: Core, request: Request): Promise<unknown>
   const value: unknown = JSON.parse(outcome);
   if (refused) throw reviveRefusal(value);
   return typeof handler !== 'function' && handler.reveal ? handler.reveal(value, command.secret()) : value;
+}
+
+/** A printer that the command removed, or the QR code that it came by, may be gone by the time that a copy arrives. */
+async function outcomeDespite(error: unknown, core: Core, command: Command): Promise<Outcome> {
+  if (!(error instanceof Refusal && error.code === 'notFound')) throw error;
+  const { db } = core.database;
+  const { operation, credentials, input, clientId, inputHash } = command;
+  const copies = db
+    .selectFrom('commands')
+    .select(['refused', 'outcome'])
+    .where('clientId', '=', clientId)
+    .where('inputHash', '=', inputHash);
+  // A guest's input holds their token, so the same input shows that they sent it.
+  const caller = operation.access === 'guest' ? undefined : await identify(db, operation, credentials, input);
+  const earlier = await (caller ? copies.where('businessId', '=', caller.business.id) : copies).executeTakeFirst();
+  if (!earlier) throw error;
+  return earlier;
 }
 
 /** Passwords and PINs take long to check, so that happens before the lock is taken. */
