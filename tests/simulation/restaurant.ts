@@ -17,6 +17,7 @@ export interface Restaurant {
 export async function setUpRestaurant(backend: Backend, random: Random): Promise<Restaurant> {
   const branches = TEST_BUSINESS.branches.map((branch) => ({
     ...branch,
+    areas: [...(branch.areas ?? []), { name: 'Üst kat', tables: ['Ü1', 'Ü2', 'Ü3'] }],
     categories: branch.categories?.map((category) => ({
       ...category,
       items: category.items.map((item) => ({
@@ -49,14 +50,14 @@ export async function setUpRestaurant(backend: Backend, random: Random): Promise
 
 /** The owner at the server itself, with no network in between. */
 export async function signInOwner(backend: Backend, { code }: Restaurant): Promise<Ask> {
-  const auth = localApi(backend);
-  const { token } = await auth.call('session.signIn', { businessCode: code, username: 'patron', password: PASSWORD });
+  const credentials = { businessCode: code, username: 'patron', password: PASSWORD };
+  const { token } = await localApi(backend).call('session.signIn', credentials);
   return localApi(backend, token).call;
 }
 
-/** Whoever was left inactive could never send what their device has kept. */
-export async function reactivateStaff(owner: Ask, random: Random): Promise<void> {
-  for (const { id, active } of (await owner('users.list', {})).users) {
-    if (!active) await owner('users.update', { clientId: random.uuid(), userId: id, active: true });
-  }
+/** Whoever was left inactive could never send what their device has kept. Returns whether anyone was. */
+export async function reactivateStaff(owner: Ask, random: Random): Promise<boolean> {
+  const inactive = (await owner('users.list', {})).users.filter(({ active }) => !active);
+  for (const { id } of inactive) await owner('users.update', { clientId: random.uuid(), userId: id, active: true });
+  return inactive.length > 0;
 }

@@ -7,8 +7,8 @@ import { PLAYS } from './plays';
 import type { Play } from './plays/play';
 import { NoChoice } from './world/random';
 
-const MEAN_GAP_MS = 1_500;
-const MOST_AT_ONCE = 7;
+const GAP_MS = 2_000;
+const MOST_AT_ONCE = 11;
 const DAY_MS = 24 * 3_600_000;
 
 /** Returns whether there was anything to do it to. */
@@ -61,10 +61,10 @@ export class Service {
     while (ledger.size < untilCount) {
       for (let people = random.int(1, MOST_AT_ONCE); people > 0; people--) {
         if (random.chance(world.weather.mishaps)) this.mishap();
-        if (random.chance(0.4)) tryTo(() => random.pick(this.devices).lookAround());
         this.someoneActs();
       }
-      await timeline.sleep(random.waitMs(MEAN_GAP_MS));
+      for (const device of this.devices) if (random.chance(0.4)) tryTo(() => device.lookAround());
+      await timeline.sleep(GAP_MS);
     }
   }
 
@@ -74,10 +74,11 @@ export class Service {
 
   private act(): void {
     const { world, restaurant } = this.surroundings;
-    const { random } = world;
+    const { random, timeline } = world;
     const { name, fill } = random.weighted(this.plays);
     const device = random.pick(this.devices.filter((candidate) => candidate.may(operations[name].access)));
-    device.submit(name, fill({ ...restaurant, random, screen: device.screen, mark: () => `#${++this.marks}` }));
+    const today = businessDay(timeline.now());
+    device.submit(name, fill({ ...restaurant, random, screen: device.screen, today, mark: () => `#${++this.marks}` }));
   }
 
   private mishap(): void {

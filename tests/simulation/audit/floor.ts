@@ -10,6 +10,14 @@ export async function checkFloor(books: Books, ask: Ask, branchId: string): Prom
     mustEqual(visit.closedAt === null, open, 'A party is there exactly while it has an open bill', visit);
   }
 
+  for (const { visitId, lines } of books.bills.filter(({ status }) => status === 'open')) {
+    const food = lines
+      .filter(({ voidKind }) => !voidKind)
+      .map(({ orderLineId }) => byId(books.orderLines, orderLineId));
+    const astray = food.filter((line) => line.servedAt === null && line.visitId !== visitId);
+    mustEqual(astray, [], 'Food on its way goes to the party that has it on its bill', visitId);
+  }
+
   const { areas, takeaways } = await ask('floor.list', { branchId });
   const tables = areas.flatMap((area) => area.tables);
   for (const table of tables) {

@@ -13,7 +13,7 @@ export class GuestPhone extends Device {
 
   /** Now and then the guest is a new one, at another table. */
   lookAround(): void {
-    if (this.world.random.chance(0.1)) this.restart(0);
+    if (this.world.random.chance(0.05)) this.restart(0);
   }
 
   protected async open(): Promise<void> {

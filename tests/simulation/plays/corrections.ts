@@ -12,7 +12,7 @@ function moneyBack({ random, screen, mark }: Scene) {
 
 export const correctionPlays: Plays = {
   'bills.complimentary': {
-    weight: 4,
+    weight: 7,
     fill(scene) {
       const { id, lines } = openBill(scene);
       const complimentary = scene.random.chance(0.7);
@@ -21,11 +21,12 @@ export const correctionPlays: Plays = {
     },
   },
   'bills.void': {
-    weight: 5,
+    weight: 7,
     fill(scene) {
       const { random, screen, mark } = scene;
-      const lines = screen.see('visits.get').orders.flatMap((order) => order.lines);
-      const { billId } = random.pick(lines);
+      const { orders, bills } = screen.see('visits.get');
+      const lines = orders.flatMap((order) => order.lines);
+      const billId = random.pick(bills.filter(({ status }) => status === 'open')).id;
       const ofBill = lines.filter((line) => line.billId === billId);
       return { billId, lines: someUnits(scene, ofBill), kind: random.pick(['cancelled', 'wasted']), reason: mark() };
     },
@@ -43,12 +44,13 @@ export const correctionPlays: Plays = {
   },
   'payments.reverse': { weight: 4, fill: (scene) => moneyBack(scene).form },
   'payments.refund': {
-    weight: 8,
+    weight: 25,
     fill(scene) {
       const { random, screen } = scene;
       const { paid, form } = moneyBack(scene);
       const amount = random.pick([paid, random.int(1, paid)]);
-      return only({ ...form, amount }, screen.see('bills.get').status === 'closed');
+      const { businessDate } = screen.see('bills.get');
+      return only({ ...form, amount }, businessDate && (businessDate < scene.today || random.chance(0.05)));
     },
   },
 };

@@ -68,7 +68,7 @@ export const floorPlays: Plays = {
   'tables.move': { weight: 2, fill: (scene) => twoTables(scene, 'free') },
   'tables.join': { weight: 1, fill: (scene) => twoTables(scene, 'seated') },
   'tables.moveLines': {
-    weight: 4,
+    weight: 6,
     fill(scene) {
       const visit = seatedParty(scene);
       const open = visit.bills.filter(({ status }) => status === 'open').map(({ id }) => id);

@@ -18,8 +18,8 @@ export const guestPlays: Plays = {
     weight: 1.5,
     fill: ({ random, screen }) => ({ ...screen.inputOf('guest.menu'), type: random.pick(['waiter', 'water', 'bill']) }),
   },
-  'orders.approve': { weight: 10, fill: (scene) => ({ orderId: pendingOrderId(scene) }) },
-  'orders.reject': { weight: 3, fill: (scene) => ({ orderId: pendingOrderId(scene), reasonId: 'duplicate' }) },
+  'orders.approve': { weight: 5, fill: (scene) => ({ orderId: pendingOrderId(scene) }) },
+  'orders.reject': { weight: 1.5, fill: (scene) => ({ orderId: pendingOrderId(scene), reasonId: 'duplicate' }) },
   'requests.handle': {
     weight: 2,
     fill: ({ random, screen }) => ({ requestId: random.pick(screen.see('requests.open').requests).id }),

@@ -8,6 +8,7 @@ import { NoChoice, type Random } from '../world/random';
 export interface Scene extends Restaurant {
   random: Random;
   screen: Screen;
+  today: string;
   /** Text that nobody has typed before, by which the auditor finds the rows that a command made. */
   mark(): string;
 }

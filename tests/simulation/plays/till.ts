@@ -8,10 +8,10 @@ function openShift({ random, screen }: Scene): Shift {
 
 export const tillPlays: Plays = {
   'bills.pay': {
-    weight: 22,
+    weight: 13,
     fill(scene) {
       const { random, screen, mark } = scene;
-      const { id, remaining, parts } = random.chance(0.5)
+      const { id, remaining, parts } = random.chance(0.6)
         ? openBill(scene)
         : { ...random.pick(screen.see('bills.open').bills), parts: [] };
       const method = random.pick(['cash', 'cash', 'card', 'card', 'mealCard', 'voucher']);
@@ -32,7 +32,7 @@ export const tillPlays: Plays = {
     },
   },
   'bills.discount': {
-    weight: 7,
+    weight: 10,
     fill(scene) {
       const { random, mark } = scene;
       const { id, subtotal } = openBill(scene);
@@ -47,7 +47,7 @@ export const tillPlays: Plays = {
     },
   },
   'bills.split': {
-    weight: 7,
+    weight: 11,
     fill(scene) {
       const { id, lines } = openBill(scene);
       const { random } = scene;
@@ -60,7 +60,7 @@ export const tillPlays: Plays = {
     fill: (scene) => only({ billId: openBill(scene).id }, openBill(scene).parts.length > 0),
   },
   'bills.merge': {
-    weight: 3,
+    weight: 5,
     fill: (scene) => ({
       billId: openBill(scene).id,
       intoBillId: scene.random.pick(scene.screen.see('bills.open').bills).id,
@@ -74,6 +74,7 @@ export const tillPlays: Plays = {
     },
   },
   'printJobs.enqueue': { weight: 3, fill: (scene) => ({ billId: openBill(scene).id }) },
+  'printJobs.enqueueDay': { weight: 0.3, fill: ({ branchId }) => ({ branchId }) },
   'shifts.open': {
     weight: 8,
     fill: ({ random, screen, branchId }) =>

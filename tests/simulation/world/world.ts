@@ -14,7 +14,7 @@ interface Weather {
   /** The chance, at each operation, of an outage or a restart. */
   mishaps: number;
   latencyMs: number;
-  /** How long a busy server takes to get round to work that it has put off. */
+  /** A busy server gets round to what it has put off, such as its live queries, only this often. */
   serverLagMs: number;
 }
 
@@ -33,7 +33,7 @@ export const CALM: Weather = {
   diskFaults: 0,
   mishaps: 0,
   latencyMs: 5,
-  serverLagMs: 0,
+  serverLagMs: 1,
 };
 
 export function createWorld(seed: number): World {
@@ -48,13 +48,14 @@ export function drawWeather(random: Random): Weather {
     diskFaults: random.pick([0, 0.01, 0.03]),
     mishaps: random.pick([0.02, 0.05, 0.1]),
     latencyMs: random.pick([5, 40, 200]),
-    serverLagMs: random.pick([0, 200, 500, 1000]),
+    serverLagMs: random.chance(0.05) ? 1 : 2_000,
   };
 }
 
 /** The client takes its timers as an argument, but the server uses Node's. Returns the function that restores them. */
 export function takeOverTimers(world: World): () => void {
-  const { random, timeline } = world;
+  const { timeline } = world;
+  const untilServerIsFreeMs = () => world.weather.serverLagMs - (timeline.elapsed() % world.weather.serverLagMs);
   const timer = (delayMs: number, run: () => void) => {
     const handle = { cancel: timeline.after(delayMs, run), unref: () => handle };
     return handle;
@@ -64,7 +65,7 @@ export function takeOverTimers(world: World): () => void {
   const real = { setTimeout, setImmediate, clearTimeout, clearImmediate, performance };
   Object.assign(globalThis, {
     setTimeout: (run: () => void, delayMs = 0) => timer(delayMs, run),
-    setImmediate: (run: () => void) => timer(random.waitMs(world.weather.serverLagMs), run),
+    setImmediate: (run: () => void) => timer(untilServerIsFreeMs(), run),
     clearTimeout: clear,
     clearImmediate: clear,
     performance: { now: () => timeline.elapsed() },
