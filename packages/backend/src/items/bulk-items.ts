@@ -1,47 +1,32 @@
-// Orders wait while a menu is written, so thousands of items go in as one JSON object, keyed by id, that the
-// database takes apart itself. Both databases have `json_each` and the arrow operators.
-import { type RawBuilder, type SqlBool, sql } from 'kysely';
+// Orders wait while a menu is written, and building a statement takes longer than running it. So statements for
+// many items are built apart from being run, and an import builds its own before it takes the lock.
+import { groupBy } from '@garson/domain';
+import { type CompiledQuery, type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Db, Row } from '../db/schema';
 
-const COLUMN_TYPES = {
-  categoryId: 'text',
-  stationId: 'text',
-  photoId: 'text',
-  name: 'text',
-  price: 'bigint',
-  vatRate: 'bigint',
-  course: 'bigint',
-  description: 'text',
-  ingredients: 'text',
-  allergens: 'json',
-  calories: 'bigint',
-  alcohol: 'boolean',
-  pork: 'boolean',
-  sort: 'bigint',
-} as const;
+/** Keeps a statement under both databases' limits on parameters, and quick to build. */
+const ITEMS_PER_STATEMENT = 250;
 
 /** An undefined column is not written. */
-export type ItemColumns = Partial<Pick<Row<'items'>, keyof typeof COLUMN_TYPES>>;
+export type ItemColumns = Partial<Omit<Row<'items'>, 'id' | 'branchId' | 'archivedAt'>>;
+export type ItemWrite = ItemColumns & { id: string };
 
-export interface PackedItems {
-  source: RawBuilder<unknown>;
-  columns: Record<'name' | 'given' | 'value', RawBuilder<unknown>>[];
-}
-
-export function packItems(items: ReadonlyMap<string, ItemColumns>): PackedItems {
-  const json = JSON.stringify(Object.fromEntries(items));
-  const used = Object.entries(COLUMN_TYPES).filter(([column]) => json.includes(`"${column}":`));
-  return {
-    source: sql`json_each(${json}) as file`,
-    columns: used.map(([column, type]) => {
-      const text = sql`file.value ->> ${sql.lit(column)}`;
-      // A cast to `json` would be a cast to a number in SQLite, and `->` alone gives JSON's null in place of SQL's.
-      const given = sql`file.value -> ${sql.lit(column)}`;
-      const value =
-        type === 'json' ? sql`case when ${text} is not null then ${given} end` : sql`cast(${text} as ${sql.raw(type)})`;
-      return { name: sql.id(column), given, value };
-    }),
-  };
+/** Items that set the same columns, a statement's worth at a time. */
+function* batches(items: readonly ItemWrite[]): Generator<{ columns: string[]; values: RawBuilder<unknown> }> {
+  for (let start = 0; start < items.length; start += ITEMS_PER_STATEMENT) {
+    const given = items
+      .slice(start, start + ITEMS_PER_STATEMENT)
+      .map((item) => Object.entries(item).filter(([, value]) => value !== undefined));
+    for (const alike of groupBy(given, (entries) => entries.map(([column]) => column).join()).values()) {
+      const rows = alike.map((entries) =>
+        entries.map(([, value]) => (Array.isArray(value) ? JSON.stringify(value) : value)),
+      );
+      yield {
+        columns: alike[0].map(([column]) => column),
+        values: sql.join(rows.map((row) => sql`(${sql.join(row)})`)),
+      };
+    }
+  }
 }
 
 /** For items that are looked up by id. The `|| ''` keeps SQLite off the branch's index, which would scan them all. */
@@ -49,19 +34,29 @@ export function inBranch(branchId: string): RawBuilder<SqlBool> {
   return sql`items."branchId" || '' = ${branchId}`;
 }
 
-export async function insertItems(db: Db, branchId: string, { source, columns }: PackedItems): Promise<void> {
-  if (columns.length === 0) return;
-  await sql`insert into items (id, "branchId", ${sql.join(columns.map(({ name }) => name))})
-    select file.key, ${branchId}, ${sql.join(columns.map(({ value }) => value))} from ${source}`.execute(db);
+export function* itemInserts(db: Db, branchId: string, items: readonly ItemWrite[]): Generator<CompiledQuery> {
+  for (const { columns, values } of batches(items.map((item) => ({ ...item, branchId })))) {
+    yield sql`insert into items (${sql.join(columns.map((column) => sql.id(column)))}) values ${values}`.compile(db);
+  }
 }
 
-/** Returns how many of the items were found in the branch. */
-export async function updateItems(db: Db, branchId: string, { source, columns }: PackedItems): Promise<number> {
-  if (columns.length === 0) return 0;
-  const assignments = columns.map(
-    ({ name, given, value }) => sql`${name} = case when ${given} is null then ${name} else ${value} end`,
-  );
-  const { numAffectedRows } = await sql`update items set ${sql.join(assignments)} from ${source}
-    where items.id = file.key and ${inBranch(branchId)} and items."archivedAt" is null`.execute(db);
-  return Number(numAffectedRows);
+export function* itemUpdates(db: Db, branchId: string, items: readonly ItemWrite[]): Generator<CompiledQuery> {
+  for (const { columns, values } of batches(items)) {
+    // Both databases name the columns of `values` so. Its first row matches nothing, and tells PostgreSQL the types.
+    const given = (column: string): RawBuilder<unknown> => sql.id('given', `column${columns.indexOf(column) + 1}`);
+    const types = columns.map((column) => sql`(select ${sql.id(column)} from items limit 0)`);
+    const assignments = columns
+      .filter((column) => column !== 'id')
+      .map((column) => sql`${sql.id(column)} = ${given(column)}`);
+    if (assignments.length === 0) continue;
+    yield sql`update items set ${sql.join(assignments)} from (values (${sql.join(types)}), ${values}) as given
+      where items.id = ${given('id')} and ${inBranch(branchId)} and items."archivedAt" is null`.compile(db);
+  }
+}
+
+/** Returns how many items were written. */
+export async function writeItems(db: Db, statements: Iterable<CompiledQuery>): Promise<number> {
+  let count = 0;
+  for (const statement of statements) count += Number((await db.executeQuery(statement)).numAffectedRows);
+  return count;
 }

@@ -12,7 +12,7 @@ import { audit } from '../core/audit';
 import type { Run } from '../core/context';
 import { anyOf } from '../db/any-of';
 import { findItems } from '../menu/menu';
-import { packItems, updateItems } from './bulk-items';
+import { itemUpdates, writeItems } from './bulk-items';
 
 /** The audit trail keeps every old price, without one price rise filling pages of it. */
 const ITEMS_PER_ENTRY = 20;
@@ -40,7 +40,8 @@ export const changePrices: Run<'menu.changePrices'> = async (context, { rule, it
   const problem = changes.find((change) => change.problem)?.problem;
   if (problem) throw new Refusal('invalidInput', problem);
 
-  await updateItems(db, branch.id, packItems(new Map(changes.map(({ item, price }) => [item.id, { price }]))));
+  const prices = changes.map(({ item, price }) => ({ id: item.id, price }));
+  await writeItems(db, itemUpdates(db, branch.id, prices));
   const options = changes.flatMap((change) => change.options);
   for (const [priceDelta, same] of groupBy(options, (change) => change.priceDelta)) {
     const ids = same.map(({ option }) => option.id);

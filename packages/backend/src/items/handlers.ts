@@ -9,7 +9,7 @@ import { findItem, findItems, loadItems } from '../menu/menu';
 import { nextSort, reordered } from '../menu/order';
 import { releasePhotos, savePhoto } from '../photos/photos';
 import { archiveItems } from './archive';
-import { packItems, updateItems } from './bulk-items';
+import { itemUpdates, writeItems } from './bulk-items';
 import { changePrices } from './change-prices';
 import { itemChange, optionPrices } from './history';
 import { assertOrderable, saveOptionGroups } from './option-groups';
@@ -78,7 +78,14 @@ export const itemHandlers = {
   async 'items.reorder'(context, { categoryId, itemIds }) {
     const category = await findListed(context, 'categories', categoryId);
     const ids = reordered(await loadItems(context, { categoryId }), itemIds, 'Ürün');
-    await updateItems(context.db, context.branch.id, packItems(new Map(ids.map((id, sort) => [id, { sort }]))));
+    await writeItems(
+      context.db,
+      itemUpdates(
+        context.db,
+        context.branch.id,
+        ids.map((id, sort) => ({ id, sort })),
+      ),
+    );
     await audit(context, { action: 'menuChanged', detail: `${category.name}: ürünlerin sırası değişti` });
     return {};
   },

@@ -3,7 +3,7 @@ import { Refusal } from '@garson/domain';
 import { audit } from '../core/audit';
 import { readBranch } from '../core/branch-scope';
 import type { BranchReading, Handlers, Staff } from '../core/context';
-import { insertItems, packItems, updateItems } from '../items/bulk-items';
+import { itemInserts, itemUpdates, writeItems } from '../items/bulk-items';
 import { saveOptionGroups } from '../items/option-groups';
 import { insertMissing, type Matched, matchNames } from '../menu/listed';
 import { loadMenu, menuOf } from '../menu/menu';
@@ -87,13 +87,9 @@ export const menuCopyHandlers: Handlers<'menu.previewCopy' | 'menu.copy'> = {
         }));
 
         await insertMissing(db, categories, stations);
-        const inserts = new Map(copies.map(({ from, to, place }) => [to.id, { ...copiedColumns(from), ...place }]));
-        await insertItems(db, branch.id, packItems(inserts));
-        await updateItems(
-          db,
-          branch.id,
-          packItems(new Map(changed.map(({ from, to }) => [to.id, copiedColumns(from)]))),
-        );
+        const inserts = copies.map(({ from, to, place }) => ({ id: to.id, ...copiedColumns(from), ...place }));
+        const updates = changed.map(({ from, to }) => ({ id: to.id, ...copiedColumns(from) }));
+        await writeItems(db, [...itemInserts(db, branch.id, inserts), ...itemUpdates(db, branch.id, updates)]);
         await saveOptionGroups(
           context,
           [...copies, ...changed].map(({ from, to }) => ({ item: to, groups: from.optionGroups })),

@@ -1,9 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
 import type { MenuFileItem } from '@garson/contract';
 import { defaultVatRate, Refusal } from '@garson/domain';
+import type { CompiledQuery } from 'kysely';
 import { audit } from '../core/audit';
 import type { Staged } from '../core/context';
-import { type ItemColumns, insertItems, packItems, updateItems } from '../items/bulk-items';
+import { type ItemColumns, itemInserts, itemUpdates, writeItems } from '../items/bulk-items';
 import { insertMissing, type Matched, matchNames } from '../menu/listed';
 import { nextSort } from '../menu/order';
 
@@ -16,6 +17,20 @@ function columnsOf(item: Partial<MenuFileItem>, categories: Matched, stations: M
 
 /** Lets orders that arrived during the last step go first. */
 const giveWay = (): Promise<void> => setTimeout(0);
+
+const ITEMS_PER_STEP = 500;
+
+async function inSteps<Item>(
+  items: readonly Item[],
+  build: (some: Item[], start: number) => Iterable<CompiledQuery>,
+): Promise<CompiledQuery[]> {
+  const statements = [];
+  for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
+    await giveWay();
+    statements.push(...build(items.slice(start, start + ITEMS_PER_STEP), start));
+  }
+  return statements;
+}
 
 /** Everything but the writing is done before the lock. That is safe because the menu's version is checked under it. */
 export const importMenu: Staged<'menu.import'> = {
@@ -37,15 +52,18 @@ export const importMenu: Staged<'menu.import'> = {
     );
     const firstSort = await nextSort(outside, 'items');
 
-    const newItems = new Map<string, ItemColumns>();
-    for (const item of added) {
-      const { alcohol = false, description = '', vatRate = defaultVatRate(alcohol) } = item;
-      const defaults = { alcohol, description, vatRate, sort: firstSort + newItems.size };
-      newItems.set(newId(), Object.assign(columnsOf(item, categories, stations), defaults));
-    }
-    const inserts = packItems(newItems);
-    const updates = packItems(new Map(changed.map((item) => [item.itemId, columnsOf(item, categories, stations)])));
-    await giveWay();
+    const inserts = await inSteps(added, (some, start) => {
+      const items = some.map((item, index) => {
+        const { alcohol = false, description = '', vatRate = defaultVatRate(alcohol) } = item;
+        const own = { id: newId(), alcohol, description, vatRate, sort: firstSort + start + index };
+        return { ...columnsOf(item, categories, stations), ...own };
+      });
+      return itemInserts(outside.db, outside.branch.id, items);
+    });
+    const updates = await inSteps(changed, (some) => {
+      const items = some.map((item) => ({ id: item.itemId, ...columnsOf(item, categories, stations) }));
+      return itemUpdates(outside.db, outside.branch.id, items);
+    });
 
     return async (context) => {
       const { db, branch } = context;
@@ -57,8 +75,7 @@ export const importMenu: Staged<'menu.import'> = {
         );
       }
       await insertMissing(db, categories, stations);
-      await insertItems(db, branch.id, inserts);
-      if ((await updateItems(db, branch.id, updates)) !== changed.length) {
+      if ((await writeItems(db, [...inserts, ...updates])) !== planned.length) {
         throw new Refusal('notFound', 'Değiştirilecek ürünlerden biri bulunamadı.');
       }
       if (planned.length > 0) {

@@ -140,6 +140,24 @@ test("a plan that reaches for another branch's item applies none of its rows", a
   expect([await menuOf(r), await menuOf(r, r.otherBranchId)]).toEqual(before);
 });
 
+test('a file cannot add more stations than a branch may have', async () => {
+  const r = await restaurant();
+  const rows = Array.from({ length: 100 }, (_, i) => `Ürün ${i};10;Ocak ${i}`);
+  await expect(importFile(r, csv('Ürün;Fiyat;İstasyon', ...rows))).rejects.toMatchObject({ code: 'limitReached' });
+});
+
+test('more items than one statement holds go in, and change, in their order', async () => {
+  const r = await restaurant();
+  const names = Array.from({ length: 600 }, (_, i) => `Ürün ${i}`);
+  const rows = (lira: number) => names.map((name, i) => `${name};${lira + i};${i % 2 ? lira : ''}`);
+  await importFile(r, csv('Ürün;Fiyat;Kalori', ...rows(10)));
+  expect(await importFile(r, csv('Ürün;Fiyat;Kalori', ...rows(20)))).toEqual({ addedCount: 0, changedCount: 600 });
+
+  expect((await menuOf(r)).items.slice(13)).toMatchObject(
+    names.map((name, i) => ({ name, price: (20 + i) * 100, calories: i % 2 ? 20 : null })),
+  );
+});
+
 test('a line already sold keeps its price, and the import is in the audit trail', async () => {
   const r = await restaurant();
   const { billId } = await r.order('T1', 'Adana');

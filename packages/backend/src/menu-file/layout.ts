@@ -19,6 +19,9 @@ interface Row {
 const TOTAL = /^((genel|ara|grand) )?(toplam|total|subtotal|sum) ?:?$/;
 const FOOTNOTE = /^[*#]|[.!]$|\b(kdv|fiyat|not:|note:|kaynak:|source:)/;
 
+/** A plural, or a word set off by a colon or the like. */
+const LIKE_A_CATEGORY = /(l[ae]r[iu]?|s|[:*=_–—-])$/;
+
 /** Rules drawn with dashes, and a row of units under the header. */
 const DECORATION = /^(?:[^\p{L}\p{N}]|TL|kcal)*$/u;
 
@@ -64,15 +67,18 @@ function filledRows(table: Table, header: Header, columns: Map<Field, number>): 
 
 /**
  * A name with no price is either a category heading or an item whose price was forgotten. It counts as a heading only
- * in a list that opens with one, and, if the headings are in capitals, only when it is too.
+ * in a list that opens with one, and, if the headings are in capitals, only when it is too. A list's only
+ * heading must also read like one.
  */
 function headingTest(rows: Row[], columns: Map<Field, number>): (row: Row) => boolean {
   const nameColumn = columns.get('name') ?? 0;
   const categoryColumn = columns.get('category');
   const hasCategoryColumn = categoryColumn !== undefined && rows.some(({ cells }) => cellText(cells[categoryColumn]));
   const [opening] = rows;
-  const namesCanHead = !hasCategoryColumn && opening?.heading === cellText(opening?.cells[nameColumn]);
   const headings = rows.flatMap(({ heading }) => heading ?? []);
+  const isConvincing =
+    headings.length > 1 || headings.some((only) => isCapitals(only) || LIKE_A_CATEGORY.test(foldText(only)));
+  const namesCanHead = !hasCategoryColumn && isConvincing && opening?.heading === cellText(opening?.cells[nameColumn]);
   const inCapitals = isCapitals(opening?.heading ?? '') && headings.filter(isCapitals).length * 2 >= headings.length;
 
   return ({ cells, heading }) => {

@@ -166,6 +166,11 @@ describe('a doubtful row is reported by number and cause, never guessed at', () 
     expect(newCategories).not.toContain('Urfa');
   });
 
+  test('a forgotten first price does not become the only category, though a plural does', async () => {
+    expect(await problemsOf(csv('Ürün;Fiyat', 'Çay;', 'Ayran;40'))).toEqual([expect.stringMatching(/^2: Fiyat.*Boş/)]);
+    expect((await checkMenuFile(csv('Ürün;Fiyat', 'İçecekler;', 'Ayran;40'))).newCategories).toEqual(['İçecekler']);
+  });
+
   test('an unquoted decimal comma in a comma-separated file', async () => {
     expect(await problemsOf(csv('Ürün,Fiyat,Açıklama', 'Çay,25,50,'))).toEqual([expect.stringMatching(/^2: .*tırnak/)]);
   });
@@ -204,6 +209,13 @@ describe('a file is refused whole', () => {
     ['that is not text', async () => Buffer.alloc(4096), 'unreadableFile', /Başlık/],
     ['cut short', async () => (await xlsx([['Ürün']])).subarray(0, 700), 'unreadableFile', /bozuk/],
     ['past 5,000 items', async () => list(5001), 'tooLarge', /5000 ürün/],
+    [
+      'at the first item too many, without reading on',
+      async () => Buffer.concat([list(5001), Buffer.from('\n"Çay;25')]),
+      'tooLarge',
+      /5000 ürün/,
+    ],
+    ['with an endless row', async () => csv('Ürün;Fiyat', 'a;'.repeat(100_000)), 'tooLarge', /2\. satırı/],
     ['past 5 MB', async () => Buffer.alloc(LIMITS.menuFileBytes + 1), 'tooLarge', /5 MB/],
     ['that unpacks to far more', () => withSheet((xml) => xml + ' '.repeat(21 * 1024 * 1024)), 'tooLarge', /çok büyük/],
     [
@@ -217,7 +229,28 @@ describe('a file is refused whole', () => {
   });
 
   test('but not for 5,000 items, or for formatting that reaches the last row', async () => {
-    expect(await itemsOf(list(5000))).toHaveLength(5000);
+    const emptyEnd = Buffer.from(`\nToplam;50000${'\r\n;'.repeat(1_000_000)}`);
+    expect(await itemsOf(Buffer.concat([list(5000), emptyEnd]))).toHaveLength(5000);
     expect(await itemsOf(await withRow('<row r="1048576"><c r="XFD1048576" s="0"/></row>'))).toHaveLength(1);
   });
+});
+
+test('a file whose first Turkish letter comes late is still read in its own encoding', async () => {
+  const rows = Array.from({ length: 50 }, (_, i) => `Item ${i};10;${'plain '.repeat(70)}`);
+  const { items } = await readMenuFile(Buffer.from(['Name;Price;Description', ...rows, 'Şalgam;30;'].join('\n')));
+  expect(items.at(-1)?.name).toBe('Şalgam');
+});
+
+test('answers written as sentences are understood', async () => {
+  const { items } = await readMenuFile(
+    csv(
+      'Ürün;Fiyat;Alerjen;Alkol;İstasyon',
+      'Su;5;Yok.;Hayır.;Yok.',
+      'Mantı;300;Gluten, süt ve süt ürünleri ve yumurta içerir.;;',
+    ),
+  );
+  expect(items).toMatchObject([
+    { allergens: [], alcohol: false, station: null },
+    { allergens: ['gluten', 'eggs', 'milk'] },
+  ]);
 });

@@ -2,9 +2,10 @@ import type { RowRemark } from '@garson/contract';
 import { LIMITS, Refusal } from '@garson/domain';
 import { findHeader } from './columns';
 import { readCsv } from './csv';
+import { itemCounter, tooManyItems } from './item-count';
 import { type FileItem, readItemRow } from './item-row';
 import { readLayout } from './layout';
-import { cellText, MAX_ROWS, type Table } from './table';
+import { cellText, type Table } from './table';
 import { readWorkbook } from './workbook';
 
 export type PlacedItem = FileItem & { sheet: string | null; row: number };
@@ -18,9 +19,6 @@ export interface MenuFile {
   ignoredColumns: string[];
   ignoredSheets: string[];
 }
-
-const tooManyItems = (): Refusal =>
-  new Refusal('tooLarge', `Bir dosyada en çok ${LIMITS.menuFileItems} ürün olabilir. Dosyayı bölüp yeniden deneyin.`);
 
 async function readTables(bytes: Uint8Array): Promise<Table[]> {
   if (bytes.length > LIMITS.menuFileBytes) {
@@ -55,7 +53,7 @@ export async function readMenuFile(bytes: Uint8Array): Promise<MenuFile> {
     ignoredSheets: tables.flatMap(({ table, header }) => (!header && table.rows.length > 0 ? (table.name ?? []) : [])),
   };
   for (const { table, header } of lists) {
-    if (table.rows.length > MAX_ROWS) throw tooManyItems();
+    table.rows.forEach(itemCounter(header));
     // A workbook with several lists keeps a category on each sheet, unless its rows say otherwise.
     const sheet = lists.length > 1 ? table.name : null;
     for (const line of readLayout(table, header, sheet)) {

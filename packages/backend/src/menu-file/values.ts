@@ -22,6 +22,9 @@ const NO_WORDS = [...NONE_WORDS, 'hayir', 'h', '0', 'no', 'n', 'false', 'yanlis'
 
 const quoted = (cell: Cell): string => `“${cellText(cell).slice(0, 40)}”`;
 
+/** An answer as it is compared. People end even one word with a full stop. */
+const wordOf = (cell: Cell): string => foldText(cellText(cell).replace(/\.$/, ''));
+
 export function readText(cell: Cell, maxLength: number): string {
   const text = cellText(cell);
   if (text.length > maxLength) throw new BadValue(`En çok ${maxLength} karakter olabilir; burada ${text.length} var.`);
@@ -79,7 +82,7 @@ export function readCalories(cell: Cell, max: number): number {
 }
 
 export function readYesNo(cell: Cell): boolean {
-  const word = foldText(cellText(cell));
+  const word = wordOf(cell);
   if (YES_WORDS.includes(word)) return true;
   if (NO_WORDS.includes(word)) return false;
   throw new BadValue(`${quoted(cell)} anlaşılamadı. Evet ya da Hayır yazın.`);
@@ -87,7 +90,7 @@ export function readYesNo(cell: Cell): boolean {
 
 export function readStation(cell: Cell): string | null {
   const name = readText(cell, LIMITS.nameLength);
-  return NONE_WORDS.includes(foldText(name)) ? null : name;
+  return NONE_WORDS.includes(wordOf(name)) ? null : name;
 }
 
 const OTHER_ALLERGEN_WORDS: Partial<Record<Allergen, string[]>> = {
@@ -96,7 +99,7 @@ const OTHER_ALLERGEN_WORDS: Partial<Record<Allergen, string[]>> = {
   eggs: ['egg'],
   peanuts: ['yerfistigi', 'peanut'],
   soy: ['soya fasulyesi'],
-  milk: ['sut urunleri', 'sut ve sut urunleri', 'laktoz', 'dairy'],
+  milk: ['sut urunleri', 'laktoz', 'dairy'],
   nuts: ['sert kabuklu meyveler', 'kuruyemis', 'ceviz', 'findik', 'badem', 'antep fistigi', 'tree nuts'],
   sesame: ['tahin'],
   sulphites: ['sulfitler', 'kukurt dioksit', 'sulfites'],
@@ -112,12 +115,12 @@ const ALLERGEN_BY_WORD: ReadonlyMap<string, Allergen> = new Map(
 );
 
 export function readAllergens(cell: Cell): Allergen[] {
-  if (NONE_WORDS.includes(foldText(cellText(cell)))) return [];
+  if (NONE_WORDS.includes(wordOf(cell))) return [];
   const named = cellText(cell)
-    .split(/[,;/|]/)
+    .split(/[,;/|]| (?:ve|and) /i)
     .filter((word) => word.trim() !== '')
     .map((word) => {
-      const allergen = ALLERGEN_BY_WORD.get(foldText(word));
+      const allergen = ALLERGEN_BY_WORD.get(wordOf(word).replace(/ icerir$/, ''));
       if (allergen) return allergen;
       throw new BadValue(`${quoted(word)} tanınmadı. Şunlardan yazın: ${Object.values(ALLERGEN_NAMES).join(', ')}.`);
     });

@@ -1,8 +1,9 @@
-import { foldText } from '@garson/domain';
+import { foldText, PREMISES_LIMITS } from '@garson/domain';
 import type { BranchReading } from '../core/context';
 import { found } from '../core/not-found';
 import { insertRows } from '../db/insert-rows';
 import type { Db } from '../db/schema';
+import { assertAtMost } from '../premises/names';
 
 type Branch = Pick<BranchReading, 'db' | 'branch'>;
 type List = 'categories' | 'stations' | 'areas';
@@ -55,6 +56,7 @@ export async function matchNames(
     known.set(key, id);
     ids.set(name, id);
   }
+  if (list === 'stations' && missing.length > 0) assertAtMost(PREMISES_LIMITS.stations, known.size, 'istasyon');
   return { ids, missing };
 }
 
