@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { PASSWORD, PINS } from '@garson/backend/testing';
 import { LIMITS, MINUTE_MS } from '@garson/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -84,10 +85,8 @@ test('a burst of sign-ins is checked one at a time from a bounded queue, and sta
   const { r, signIn, call } = await atTheDoor({ trustProxy: 'loopback' });
   const { secrets } = r.backend.core;
   const matches = secrets.matches.bind(secrets);
-  let release;
-  const held = new Promise((resolve) => {
-    release = resolve;
-  });
+  const gate = new EventEmitter();
+  const held = once(gate, 'open');
   let checking = 0;
   vi.spyOn(secrets, 'matches').mockImplementation(async (secret, stored) => {
     if (secret === WRONG) {
@@ -109,7 +108,7 @@ test('a burst of sign-ins is checked one at a time from a bounded queue, and sta
   expect(await signIn('garson', PASSWORD, { deviceId: r.garson.signedIn.deviceId })).toMatchObject({ status: 200 });
   await expect.poll(() => checking).toBe(1);
 
-  release();
+  gate.emit('open');
   await Promise.all(burst);
   expect(await signIn('garson', PASSWORD)).toMatchObject({ status: 200 });
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { operations } from '@garson/contract';
 import { addDays, LIMITS } from '@garson/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { SLOW } from '../command/testing/program';
 import { INPUTS } from './testing/fields';
 import { flawOfRefusal, serveRestaurant } from './testing/loopback';
 
@@ -49,6 +50,16 @@ test('an order’s total is limited, so that no sum outgrows a whole number', as
   await r.order('T1', most);
   await r.order('T1', most);
   expect((await r.onFloor('T1')).visit.total).toBe(2 * LIMITS.amount);
+});
+
+test('a party with more lines than a SQLite statement has parameters can still be moved', SLOW, async () => {
+  const { r, call } = await serveRestaurant();
+  const fullOrder = Array(LIMITS.linesPerOrder).fill('Çay');
+  for (let lines = 0; lines < 2 ** 15; lines += fullOrder.length) await r.order('T1', ...fullOrder);
+  const printer = { branchId: r.branchId, name: 'Bar', printsBills: false, stationIds: [r.station('Bar').id] };
+  await r.mudur.call('printers.createPreview', printer);
+  const move = { tableId: r.table('T1').id, toTableId: r.table('T2').id };
+  expect(await call(r.garson, 'tables.move', move)).toMatchObject({ status: 200 });
 });
 
 test('a body is read up to its limit, whether or not it declares its length', async () => {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { operations } from '@garson/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { belongingsIn, withoutIds } from './testing/belongings';
-import { fieldsUnder, INPUTS, replacedAt, valueAt } from './testing/fields';
+import { SLOW } from '../command/testing/program';
+import { withoutIds } from './testing/belongings';
 import { flawOfRefusal } from './testing/loopback';
 import { sampleOf } from './testing/samples';
+import { optionalIdsOf, substitutions } from './testing/substitutions';
 import { MAY_CALL, tokenOf, whoMayCall } from './testing/who-may';
-import { openWorld } from './testing/world';
+import { openWorld, type World } from './testing/world';
 
 const CALLERS = Object.keys(MAY_CALL);
 const TURNED_AWAY = ['signedOut', 'forbidden', 'notFound'];
@@ -34,12 +35,10 @@ const STILL_REFUSED = {
   'bills.pay authorId': (caller) => caller === 'cashier' && 'forbidden',
 };
 
-let world;
-let belongings;
+let world: World;
 
 beforeAll(async () => {
   world = await openWorld();
-  belongings = belongingsIn(world);
   return world.close;
 });
 afterAll(() => expect(world.faults).toEqual([]));
@@ -53,41 +52,25 @@ async function ask(name, caller, sample, label) {
   if (live) expect(await world.watch(name, input, token), `${label}, live`).toEqual(answer);
   if (answer.code) expect(flawOfRefusal(answer), label).toBeUndefined();
   else expect(answer.result, `${label} gets only what the contract lists`).toEqual(result.parse(answer.result));
-  expect(belongings.revealedBy(answer, input, caller), `${label} learns nothing`).toEqual([]);
+  expect(world.revealedBy(answer, input, caller), `${label} learns nothing`).toEqual([]);
   return answer;
 }
 
-/** For each id field, and for all at once: home's input with that id from another place or, given none, made up. */
-function substitutions(name) {
-  const fields = fieldsUnder(INPUTS[name]).filter(({ isId }) => isId);
-  const swap = (input, field, place) =>
-    replacedAt(input, field.path, place ? valueAt(sampleOf(name, place, field), field.path) : randomUUID());
-  const own = (field) => sampleOf(name, world.home, field);
-  const sent = fields.filter(({ path }) => valueAt(own(), path));
-  const every = { key: 'every id', from: (place) => sent.reduce((input, field) => swap(input, field, place), own()) };
-  const each = fields.map((field) => ({ key: field.key, from: (place) => swap(own(field), field, place) }));
-  return sent.length > 1 ? [...each, every] : each;
-}
-
-const expectNoChange = async () => expect(await world.changes(), 'refused calls change nothing').toEqual([]);
-
 /** A call that may go through: its answer and the rows that it changed, which are then put back. */
-async function tryOut(name, ...call) {
-  await expectNoChange();
-  const answer = await ask(name, ...call);
-  if (answer.code || operations[name].kind === 'query') return { answer, changes: [] };
-  const changes = await world.changes();
-  await world.resetFor(name);
+async function tryOut(name, caller, input, label) {
+  const answer = await ask(name, caller, input, label);
+  const changes = operations[name].kind === 'query' ? [] : await world.changes();
+  if (answer.code) expect(changes, `${label} is refused, and changes nothing`).toEqual([]);
+  else if (changes.length > 0) await world.resetFor(name);
   return { answer, changes };
 }
 
 /** This is what makes each refusal below the doing of the caller or the id, and not of a poor input. */
 async function expectOwnIdsToWork(name, caller) {
-  const plain = { key: 'ids', from: (place) => sampleOf(name, place) };
-  for (const { key, from } of [plain, ...substitutions(name)]) {
-    const label = `${caller} with own ${key}`;
-    const { code, message } = await ask(name, caller, from(world.home), label);
-    const stillRefused = (STILL_REFUSED[name] ?? STILL_REFUSED[`${name} ${key}`])?.(caller);
+  for (const field of [undefined, ...optionalIdsOf(name, world.home)]) {
+    const label = `${caller} with own ${field?.key ?? 'ids'}`;
+    const { code, message } = await ask(name, caller, sampleOf(name, world.home, field), label);
+    const stillRefused = (STILL_REFUSED[name] ?? STILL_REFUSED[`${name} ${field?.key}`])?.(caller);
     expect(code, `${label}: ${message}`).toBe(stillRefused || undefined);
     if (operations[name].kind !== 'query') await world.resetFor(name);
   }
@@ -96,23 +79,22 @@ async function expectOwnIdsToWork(name, caller) {
 async function expectToBeTurnedAway(name, caller) {
   const refusal = await ask(name, caller, sampleOf(name, world.home), caller);
   expect(TURNED_AWAY, caller).toContain(refusal.code);
-  for (const { key, from } of substitutions(name)) {
+  for (const { key, from } of substitutions(name, world.home)) {
     for (const place of [world.home, world.otherBranch, world.otherBusiness])
       expect(await ask(name, caller, from(place), caller), `${caller} with ${place.mark}’s ${key}`).toEqual(refusal);
   }
 }
 
-async function expectForeignIdToFail(name, caller, { key, from }) {
-  const isPassedOver = PASSED_OVER[name]?.includes(key);
+async function expectForeignIdToFail(name, caller, { key, from }, isPassedOver) {
   const answerTo = async (place, label) => {
     if (!isPassedOver) return ask(name, caller, from(place), label);
     const { answer, changes } = await tryOut(name, caller, from(place), label);
-    if (place) expect(belongings.idsOf(place, changes.join()), `${label} writes nothing of theirs`).toEqual([]);
+    if (place) expect(world.idsOf(place, changes.join()), `${label} writes nothing of theirs`).toEqual([]);
     return answer;
   };
 
   const toUnknown = await answerTo(undefined, `${caller} with an unknown ${key}`);
-  for (const place of belongings.foreignTo(caller)) {
+  for (const place of world.foreignTo(caller)) {
     const label = `${caller} with ${place.mark}’s ${key}`;
     const answer = await answerTo(place, label);
     if (!isPassedOver) expect(answer.code, `${label} is refused`).toBeDefined();
@@ -126,7 +108,7 @@ async function expectBranchesNotToMix(name, { key, from }) {
   const { home, otherBranch } = world;
   const label = `owner with ${otherBranch.mark}’s ${key}`;
   const { changes } = await tryOut(name, 'owner', from(otherBranch), label);
-  const mixed = changes.filter((row) => [home, otherBranch].every((place) => belongings.idsOf(place, row).length > 0));
+  const mixed = changes.filter((row) => [home, otherBranch].every((place) => world.idsOf(place, row).length > 0));
   expect(
     mixed.filter((row) => !row.startsWith('userBranches')),
     label,
@@ -138,15 +120,18 @@ test('the table of who may call what names every operation, and no other', () =>
 });
 
 describe('each operation works for its own people with their own ids, and for nobody else', () => {
-  test.each(Object.keys(operations))('%s', async (name) => {
+  test.each(Object.keys(operations))('%s', SLOW, async (name) => {
     const allowed = whoMayCall(name);
     await world.resetFor(name);
     for (const caller of allowed) await expectOwnIdsToWork(name, caller);
     for (const caller of CALLERS) if (!allowed.includes(caller)) await expectToBeTurnedAway(name, caller);
-    for (const substitution of substitutions(name)) {
-      for (const caller of allowed) await expectForeignIdToFail(name, caller, substitution);
-      if (allowed.includes('owner')) await expectBranchesNotToMix(name, substitution);
-    }
-    await expectNoChange();
+    const swaps = substitutions(name, world.home);
+    const passedOver = swaps.filter(({ field }) => PASSED_OVER[name]?.includes(field));
+    for (const swap of swaps.filter((other) => !passedOver.includes(other)))
+      for (const caller of allowed) await expectForeignIdToFail(name, caller, swap, false);
+    expect(await world.changes(), 'refused calls change nothing').toEqual([]);
+
+    for (const swap of passedOver) for (const caller of allowed) await expectForeignIdToFail(name, caller, swap, true);
+    if (allowed.includes('owner')) for (const swap of swaps) await expectBranchesNotToMix(name, swap);
   });
 });

@@ -1,15 +1,14 @@
 import { operations } from '@garson/contract';
-import { startServer } from '@garson/server';
+import { type RunningServer, startServer } from '@garson/server';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { LONG, SLOW } from '../command/testing/program';
-import { belongingsIn } from './testing/belongings';
 import { fieldsUnder, INPUTS, replacedAt, valueAt } from './testing/fields';
 import { clientOf, flawOfRefusal } from './testing/loopback';
 import { oddValuesFor } from './testing/odd-values';
 import { sampleOf } from './testing/samples';
 import { tokenOf, whoMayCall } from './testing/who-may';
-import { openWorld } from './testing/world';
+import { openWorld, type World } from './testing/world';
 
 const SEED = Number(process.env.GARSON_SEED ?? 9);
 
@@ -19,23 +18,28 @@ const READERS = [
   ...['session.get', 'users.list', 'printJobs.list', 'reports.daily', 'audit.list'],
 ];
 
-let world;
-let belongings;
-let server;
+let world: World;
+let server: RunningServer;
 
 beforeAll(async () => {
   world = await openWorld();
-  belongings = belongingsIn(world);
   server = await startServer({ backend: world.backend, limitStaffRate: false });
   return () => server.close().finally(world.close);
 });
 afterAll(() => expect(world.faults).toEqual([]));
 
 const callerOf = (name) => whoMayCall(name).at(-1);
-const some = (list, count) =>
-  LONG || list.length <= count
-    ? list
-    : fc.sample(fc.shuffledSubarray(list, { minLength: count, maxLength: count }), { seed: SEED, numRuns: 1 })[0];
+
+/** Those that the schema takes, or those that it refuses: all in the long mode, and otherwise a few. */
+function pick(name, inputs, { valid, count }) {
+  const picked = [];
+  const [shuffled] = fc.sample(fc.shuffledSubarray(inputs, { minLength: inputs.length }), { seed: SEED, numRuns: 1 });
+  for (const input of shuffled) {
+    if (!LONG && picked.length === count) break;
+    if (operations[name].input.safeParse(input.make()).success === valid) picked.push(input);
+  }
+  return picked;
+}
 
 /** Good inputs with one field, or the whole, replaced by something odd. `make` is called after each reset. */
 function spoiledInputs(name) {
@@ -44,7 +48,7 @@ function spoiledInputs(name) {
     return oddValuesFor(field.schema, valueAt(sample(), field.path), SEED).map((value) => {
       const make = () => replacedAt(sample(), field.path, value);
       const label = () => `${field.key} = ${JSON.stringify(value)?.slice(0, 80)}`;
-      return { make, label, isValid: operations[name].input.safeParse(make()).success };
+      return { make, label };
     });
   });
 }
@@ -52,7 +56,7 @@ function spoiledInputs(name) {
 function expectSound(name, answer, input, label) {
   if (answer.code) expect(flawOfRefusal(answer), label).toBeUndefined();
   else expect(operations[name].result.safeParse(answer.result).error, label).toBeUndefined();
-  expect(belongings.revealedBy(answer, input ?? {}, callerOf(name)), label).toEqual([]);
+  expect(world.revealedBy(answer, input ?? {}, callerOf(name)), label).toEqual([]);
 }
 
 /** Without HTTP. If the call goes through, what it stored is read back. */
@@ -81,10 +85,9 @@ describe('odd input is refused in Turkish or handled, and causes no fault', () =
   test.each(Object.keys(operations))('%s', SLOW, async (name) => {
     await world.resetFor(name);
     const inputs = spoiledInputs(name);
-    const [valid, invalid] = [true, false].map((wanted) => inputs.filter(({ isValid }) => isValid === wanted));
 
     const { post } = clientOf(server.url);
-    for (const { make, label } of some(invalid, 6)) {
+    for (const { make, label } of pick(name, inputs, { valid: false, count: 6 })) {
       // JSON has no word for infinity, but a number too large to hold is read as that.
       const body = JSON.stringify(make() ?? [], (_, value) => (value === Number.POSITIVE_INFINITY ? '∞' : value));
       const answer = await post(`/api/${name}`, body.replaceAll('"∞"', '1e999'), {
@@ -96,6 +99,6 @@ describe('odd input is refused in Turkish or handled, and causes no fault', () =
     }
     expect(await world.changes()).toEqual([]);
 
-    for (const input of some(valid, 3)) await runDirectly(name, input);
+    for (const input of pick(name, inputs, { valid: true, count: 3 })) await runDirectly(name, input);
   });
 });

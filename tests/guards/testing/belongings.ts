@@ -3,8 +3,8 @@ const ID = /[\w-]{32,}/g;
 export const withoutIds = (answer) => JSON.stringify(answer).replace(ID, 'id');
 
 /** Tells whose ids, names and secrets a text holds. */
-export function belongingsIn({ original, home, otherBranch, otherBusiness }) {
-  const rows = [...original].map((row) => JSON.parse(row.slice(row.indexOf(' '))));
+export function belongingsIn(storedRows, { home, otherBranch, otherBusiness }) {
+  const rows = [...storedRows].map((row) => JSON.parse(row.slice(row.indexOf(' '))));
   const secrets = rows.flatMap((row) => [row.passwordHash, row.pinHash, row.tokenHash, row.deviceId]).filter(Boolean);
 
   function idsAt({ branchId, annexId, people: { owner, ...staff } }) {

@@ -100,14 +100,18 @@ export async function furnish({ backend, clock }, { businessCode, mark, branchId
   const { orderId } = await nobody.call('guest.order', { tableToken, lines, clientId: guestClientId });
   const { requestId } = await nobody.call('guest.request', { tableToken, type: 'water' });
   const { devices } = await call('devices.list', {});
+  const { agentId: idleAgentId } = await call('printAgents.create', { branchId, name: `Yedek ${mark}` });
 
-  return {
-    ...{ businessCode, mark, branchId, annexId, people, items, stations, line, jobs, party, nextParty, given },
-    ...{ yesterday, today, printerId, shiftId, paymentId, orderId, requestId, tableToken, guestClientId, agent },
+  const setup = {
     tables: { seated, neighbour, free },
     areaIds: areas.map(({ id }) => id),
     categoryId: categories[0].id,
     sessionId: devices.find(({ user }) => user.id === people.colleague.id).sessionId,
-    idleAgentId: (await call('printAgents.create', { branchId, name: `Yedek ${mark}` })).agentId,
+    items,
+    stations,
   };
+  const till = { party, nextParty, given, line, yesterday, today, shiftId, paymentId };
+  const printing = { agent, idleAgentId, printerId, jobs };
+  const guest = { tableToken, guestClientId, orderId, requestId };
+  return { businessCode, mark, branchId, annexId, people, ...setup, ...till, ...printing, ...guest };
 }

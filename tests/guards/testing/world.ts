@@ -2,6 +2,7 @@ import { createBusiness } from '@garson/backend';
 import { openBackend, PASSWORD } from '@garson/backend/testing';
 import { Refusal } from '@garson/domain';
 import { sql } from 'kysely';
+import { belongingsIn } from './belongings';
 import { blueprintOfPlace, furnish } from './place';
 import { BEFORE } from './samples';
 
@@ -26,28 +27,28 @@ async function addBusiness(opened, businessCode, marks) {
   return places;
 }
 
+/** Runs statements in one transaction that lets tables be emptied and filled in any order. */
+function runUnordered(database, statements) {
+  return database.write(async (db) => {
+    const batches =
+      database.dialect === 'postgres'
+        ? [['set local session_replication_role = replica', ...statements].join(';')]
+        : ['pragma defer_foreign_keys = on', ...statements];
+    for (const batch of batches) await sql.raw(batch).execute(db);
+  });
+}
+
 /** Copies every table, and returns the function that puts the copies back. */
 async function checkpoint({ database }, tables) {
-  const run = (db, statements) =>
-    database.dialect === 'postgres'
-      ? sql.raw(['set local session_replication_role = replica', ...statements].join(';')).execute(db)
-      : ['pragma defer_foreign_keys = on', ...statements].reduce(
-          (previous, statement) => previous.then(() => sql.raw(statement).execute(db)),
-          Promise.resolve(),
-        );
-  await database.write((db) =>
-    run(
-      db,
-      tables.map((name) => `create table "saved ${name}" as select * from "${name}"`),
-    ),
-  );
-  const statements = [
-    // Versions only ever rise, or the backend would trust what it has cached.
-    'update "saved branches" set version = version + 1000, "setupVersion" = "setupVersion" + 1000',
-    ...tables.map((name) => `delete from "${name}"`),
-    ...tables.map((name) => `insert into "${name}" select * from "saved ${name}"`),
-  ];
-  return () => database.write((db) => run(db, statements));
+  const copy = (name) => `create table "saved ${name}" as select * from "${name}"`;
+  await runUnordered(database, tables.map(copy));
+  return () =>
+    runUnordered(database, [
+      // Versions only ever rise, or the backend would trust what it has cached.
+      'update "saved branches" set version = version + 1000, "setupVersion" = "setupVersion" + 1000',
+      ...tables.map((name) => `delete from "${name}"`),
+      ...tables.map((name) => `insert into "${name}" select * from "saved ${name}"`),
+    ]);
 }
 
 const LIST_TABLES = {
@@ -100,7 +101,7 @@ export async function openWorld() {
 
   /** The first thing that a live query sends, in the same form. */
   async function watch(name, input, token) {
-    let stop;
+    let stop: Promise<(() => void) | undefined>;
     const first = await new Promise((resolve) => {
       const error = (reason) => resolve(refusalOf(reason));
       const next = (json) => resolve({ result: JSON.parse(json) });
@@ -110,5 +111,8 @@ export async function openWorld() {
     return first;
   }
 
-  return { ...opened, home, otherBranch, otherBusiness, faults, original, resetFor, changes, call, watch };
+  const places = { home, otherBranch, otherBusiness };
+  return { ...opened, ...places, ...belongingsIn(original, places), faults, resetFor, changes, call, watch };
 }
+
+export type World = Awaited<ReturnType<typeof openWorld>>;

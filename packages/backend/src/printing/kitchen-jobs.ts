@@ -1,6 +1,7 @@
 import { groupBy, lateByMinutes, MINUTE_MS, type PrintJobKind } from '@garson/domain';
 import type { BranchWriting } from '../core/context';
 import type { ServiceEvent } from '../core/events';
+import { anyOf } from '../db/any-of';
 import { VISIT_LABEL } from '../visits/visit';
 import { kitchenSlip } from './paper/kitchen-slip';
 import type { PrinterSetup } from './printers';
@@ -57,7 +58,7 @@ async function readNews(context: BranchWriting, event: KitchenEvent): Promise<Ne
       return {
         kind: 'fire',
         banner: 'MARŞ',
-        lines: unvoided(await query.where('ticketId', 'in', event.ticketIds).execute()),
+        lines: unvoided(await query.where('ticketId', 'in', anyOf(event.ticketIds)).execute()),
       };
     case 'linesVoided': {
       const voided = new Map(event.lines.map(({ orderLineId, qty }) => [orderLineId, qty]));
@@ -70,8 +71,7 @@ async function readNews(context: BranchWriting, event: KitchenEvent): Promise<Ne
       };
     }
     case 'linesMoved': {
-      const moved =
-        event.orderLineIds.length > 0 ? await query.where('orderLines.id', 'in', event.orderLineIds).execute() : [];
+      const moved = await query.where('orderLines.id', 'in', anyOf(event.orderLineIds)).execute();
       const lines = unvoided(moved).filter((line) => isOnItsWay(line, context.now));
       return { kind: 'move', banner: 'MASA DEĞİŞTİ', remark: `Önceki masa: ${event.fromLabel}`, lines };
     }
