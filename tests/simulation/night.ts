@@ -10,7 +10,6 @@ import { LONGEST_FLIGHT_MS } from './world/link';
 import { type Probe, Server } from './world/server';
 import { CALM, createWorld, drawWeather, takeOverTimers, type World } from './world/world';
 
-const COMMANDS_PER_NIGHT = 500;
 const LAST_COMMANDS = 4;
 
 /** One runs through midnight, and one through the turn of the business day. */
@@ -24,15 +23,22 @@ const HEALING_MS = LONGEST_FLIGHT_MS + 65_000;
 /** Long enough for a command that needs a manager's PIN, and for a device that it signs out to come back. */
 const SETTLING_MS = 15_000;
 
-export interface Night {
+interface NightOptions {
+  commands?: number;
+  /** Lets a test break the server on purpose. */
+  plantFault?: Probe | undefined;
+}
+
+interface Night {
   /** Every command that somebody asked for, with its answer. */
   entries: Entry[];
-  /** Of those, of the stored rows, and of the time that it all took. */
+  /** A hash of the entries, the stored rows and the time that it all took. */
   fingerprint: string;
 }
 
-async function story(world: World, server: Server): Promise<Night> {
+async function story(world: World, server: Server, commands: number): Promise<Night> {
   const { random, timeline } = world;
+  timeline.after(HOUR_MS, () => timeline.fail(new Error('The night does not end: nobody can get anything done')));
   await server.install();
   const restaurant = await setUpRestaurant(server.backend, random);
   const ledger = new Ledger(() => timeline.now());
@@ -41,7 +47,7 @@ async function story(world: World, server: Server): Promise<Night> {
   world.weather = drawWeather(random);
   for (const [index, startsAt] of RUSHES.entries()) {
     timeline.skipTo(startsAt);
-    await service.rush((COMMANDS_PER_NIGHT * (index + 1)) / RUSHES.length);
+    await service.rush((commands * (index + 1)) / RUSHES.length);
   }
 
   world.weather = CALM;
@@ -74,13 +80,14 @@ async function story(world: World, server: Server): Promise<Night> {
   return { entries, fingerprint };
 }
 
-/** Plays and audits the night that this seed stands for. `plantFault` lets a test break the server on purpose. */
-export async function playNight(seed: number, plantFault: Probe = () => undefined): Promise<Night> {
+/** Plays and audits the night that this seed stands for. */
+export async function playNight(seed: number, options: NightOptions = {}): Promise<Night> {
+  const { commands = 500, plantFault = () => undefined } = options;
   const world = createWorld(seed);
-  const server = new Server(world, [plantFault, (backend) => watchRearranging(backend, world.timeline.fail)]);
+  const server = new Server(world, [plantFault, watchRearranging]);
   const restoreTimers = takeOverTimers(world);
   try {
-    return await world.timeline.play(story(world, server));
+    return await world.timeline.play(story(world, server, commands));
   } catch (cause) {
     const replay = `GARSON_SEED=${seed} npx vitest run tests/simulation/replay`;
     throw new Error(`Seed ${seed} failed. Replay it with: ${replay}\n${cause instanceof Error && cause.message}`, {

@@ -6,7 +6,7 @@ import { mustHold } from './finding';
 /** Asks the server afresh, as the owner. */
 export type Ask = Api['call'];
 
-export type StoredLine = Row<'billLines'> & Pick<Row<'orderLines'>, 'unitPrice' | 'vatRate'>;
+type StoredLine = Row<'billLines'> & Pick<Row<'orderLines'>, 'unitPrice' | 'vatRate'>;
 
 export type StoredBill = Row<'bills'> & { lines: StoredLine[]; payments: Row<'payments'>[]; figures: Figures };
 

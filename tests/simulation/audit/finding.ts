@@ -1,10 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-/** Something in the books, or on a screen, that is not as it must be. */
-export class Finding extends Error {}
-
 export function mustHold(holds: unknown, rule: string, evidence: unknown): asserts holds {
-  if (!holds) throw new Finding(`${rule}\n${JSON.stringify(evidence)}`);
+  if (!holds) throw new Error(`${rule}\n${JSON.stringify(evidence)}`);
 }
 
 export function mustEqual(found: unknown, expected: unknown, rule: string, about?: unknown): void {

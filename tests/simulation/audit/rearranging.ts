@@ -27,7 +27,7 @@ async function owedOnTheFloor({ core }: Backend): Promise<{ total: number; remai
  * That splits, merges and moves keep the combined total leaves no trace by morning. So the auditor stands by the
  * server, and adds up the open bills before and after each one that runs with no other call beside it.
  */
-export function watchRearranging(backend: Backend, onFinding: (finding: unknown) => void): void {
+export function watchRearranging(backend: Backend): void {
   const call = backend.call.bind(backend);
   let [started, running] = [0, 0];
   backend.call = async (name: string, input: unknown, credentials: Parameters<typeof call>[2]) => {
@@ -37,18 +37,11 @@ export function watchRearranging(backend: Backend, onFinding: (finding: unknown)
       const before = REARRANGING.includes(name) && running === 1 && (await owedOnTheFloor(backend));
       const result = await call(name, input, credentials);
       const after = before && (await owedOnTheFloor(backend));
-      if (turn === started) compare(after, before, { name, input });
+      if (turn === started)
+        mustEqual(after, before, 'Splitting, merging and moving keep the combined total', [name, input]);
       return result;
     } finally {
       running--;
     }
   };
-
-  function compare(after: unknown, before: unknown, about: unknown): void {
-    try {
-      mustEqual(after, before, 'Splitting, merging and moving keep the combined total', about);
-    } catch (finding) {
-      onFinding(finding);
-    }
-  }
 }
