@@ -20,7 +20,7 @@ export function scratch() {
 }
 
 /** Speaks the wire protocol, and none of our client's code. */
-export function clientOf(url: string) {
+function clientOf(url: string) {
   async function request(path, body, token?) {
     const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
     const response = await fetch(url + path, { method: 'POST', headers, body: JSON.stringify(body) });

@@ -9,7 +9,7 @@ import { scratch } from './program';
 const PARTIES_AT_ONCE = 6;
 const RETRY_MS = 25;
 /** An Adana and an Ayran, which go to two stations. */
-export const MEAL_PRICE = 240_00;
+const MEAL_PRICE = 240_00;
 
 export async function withDb(source: DatabaseSource, work) {
   const database = await openDatabase(source);
