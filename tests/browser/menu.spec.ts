@@ -126,3 +126,31 @@ test('an owner copies a menu into another branch, and orders it from the keyboar
   const sahil = await currentMenu(r, r.otherBranchId);
   expect(sahil.namesIn(sahil.item('Çay').categoryId)).toEqual(['Ayran', 'Su', 'Rakı', 'Çay']);
 });
+
+test('a manager adds a category, puts a group on several items, and removes an item and a category', async ({
+  page,
+  server,
+  restaurant: r,
+}) => {
+  const menu = await MenuPage.openAs(page, server.url, 'mudur');
+  await menu.choose('Kategori ekle');
+  await menu.field('Kategori adı').fill('Çorbalar');
+  await menu.submit();
+  await expect(page.getByRole('region', { name: 'Çorbalar' })).toContainText('Bu kategoride ürün yok.');
+
+  await menu.choose('Seçenekleri ürünlere uygula');
+  await page.getByRole('combobox', { name: 'Şu ürünler' }).fill('kunefe');
+  await page.getByRole('option', { name: 'Künefe' }).click();
+  await page.keyboard.press('Tab');
+  await menu.submit('1 ürüne uygula');
+  await expect(menu.button('Düzenle: Künefe')).toContainText('Porsiyon');
+
+  await menu.edit('Pilav');
+  await menu.button('Ürünü kaldır').click();
+  await expect(page.getByText('Pilav menüden kaldırılacak')).toBeVisible();
+  await menu.submit('Ürünü kaldır');
+  await menu.choose('Kategoriyi kaldır', 'İçecekler');
+  await expect(page.getByText('içindeki 4 ürünle birlikte')).toBeVisible();
+  await menu.submit('Kategoriyi kaldır');
+  expect((await currentMenu(r)).items).toHaveLength(8);
+});

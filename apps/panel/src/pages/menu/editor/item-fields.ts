@@ -16,7 +16,7 @@ import type { MenuGroup } from '../choices';
 import { parsePrice } from '../typed-price';
 
 /** "Not entered" is an answer of its own, and never stands for "no". */
-export type Answer = 'unknown' | 'no' | 'yes';
+type Answer = 'unknown' | 'no' | 'yes';
 
 /** A new group or option has a made-up id, which the server replaces. */
 export interface GroupFields {
