@@ -12,7 +12,10 @@ const PATH = [
   ...process.env.PATH.split(delimiter).filter((folder) => !folder.includes('node_modules')),
 ].join(delimiter);
 
-export async function npm(cwd, args, env = { PATH }) {
+/** Where SQLite has to be compiled, optimising it is most of an install's time. */
+const QUICK_COMPILE = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
+
+export async function npm(cwd, args, env = { PATH, ...QUICK_COMPILE }) {
   const options = { cwd, env: { ...process.env, ...env }, maxBuffer: 64 * 1024 * 1024 };
   return (await promisify(execFile)('npm', args, options)).stdout;
 }
