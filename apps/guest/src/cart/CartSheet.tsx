@@ -1,5 +1,5 @@
 import type { GuestMenu } from '@garson/contract';
-import { type ChosenLine, formatAmount, lineKey, totalOf } from '@garson/domain';
+import { type ChosenLine, formatAmount, lineKey, Refusal, totalOf } from '@garson/domain';
 import { ShoppingBasket } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { useCartState, useTable } from '../data/table';
@@ -27,7 +27,7 @@ export function CartSheet({ menu, onEdit, onClose }: Props): ReactElement {
   const { cart } = useTable();
   const { lines, unanswered } = useCartState();
   const [sending, setSending] = useState(false);
-  const [failure, setFailure] = useState<{ message: string; lines: string }>();
+  const [failure, setFailure] = useState<{ error: unknown; lines: string }>();
 
   if (lines.length === 0) {
     return (
@@ -42,14 +42,15 @@ export function CartSheet({ menu, onEdit, onClose }: Props): ReactElement {
     setFailure(undefined);
     cart
       .send()
-      .catch(({ message }: Error) => setFailure({ message, lines: JSON.stringify(lines) }))
+      .catch((error: unknown) => setFailure({ error, lines: JSON.stringify(lines) }))
       .finally(() => setSending(false));
   };
 
   // An unanswered order may have arrived before the menu changed, so nothing stands in the way of asking again.
   const obstacle = unanswered ? null : obstacleTo(lines, menu);
-  const refusal = failure?.lines === JSON.stringify(lines) ? failure.message : null;
-  const message = unanswered ? !sending && text.cart.unanswered : (obstacle ?? refusal);
+  const error = failure?.lines === JSON.stringify(lines) && failure.error;
+  const refusal = error instanceof Refusal ? error.message : null;
+  const message = unanswered ? !sending && (refusal ?? text.cart.unanswered) : (obstacle ?? refusal);
   const label = unanswered ? text.cart.sendAgain : text.cart.send;
   const total = formatAmount(totalOf(lines));
 

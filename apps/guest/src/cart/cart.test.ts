@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { localApi } from '@garson/backend/testing';
 import { restaurant } from '@garson/backend/testing/vitest';
 import { NoAnswerError } from '@garson/client';
-import { chooseLine, GUEST_LIMITS } from '@garson/domain';
+import { chooseLine, GUEST_LIMITS, Refusal } from '@garson/domain';
 import { expect, test } from 'vitest';
 import { Cart } from './cart';
 
@@ -10,9 +10,10 @@ import { Cart } from './cart';
 async function phone() {
   const r = await restaurant();
   const stored = new Map();
-  const signal = { losesReplies: false };
+  const signal = { losesReplies: false, isRateLimited: false };
   const api = {
     async call(name, input) {
+      if (signal.isRateLimited) throw new Refusal('tooManyRequests', 'Çok sık istek gönderildi.');
       const result = await localApi(r.backend).call(name, input);
       if (signal.losesReplies) throw new NoAnswerError('timeout');
       return result;
@@ -62,6 +63,18 @@ test('a lost reply, a reload and a second try make one order; an identical cart 
   after.add(line('Adana'));
   await after.send();
   expect(await pending()).toHaveLength(2);
+});
+
+test('being told to slow down does not unlock a cart whose order may have arrived', async () => {
+  const { open, line, signal } = await phone();
+  const cart = open();
+  cart.add(line('Adana'));
+  signal.losesReplies = true;
+  await expect(cart.send()).rejects.toBeInstanceOf(NoAnswerError);
+  signal.isRateLimited = true;
+  await expect(cart.send()).rejects.toMatchObject({ code: 'tooManyRequests' });
+
+  expect(cart.snapshot().unanswered).toBe(true);
 });
 
 test('two tabs share one cart, and sending from both makes one order', async () => {

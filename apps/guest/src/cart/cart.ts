@@ -1,4 +1,3 @@
-import { isFinalRefusal } from '@garson/client';
 import type { Api } from '@garson/contract';
 import { type ChosenLine, GUEST_LIMITS, lineKey, MINUTE_MS, mergeLines, optionIdsOf, Refusal } from '@garson/domain';
 import type { Shelf } from './shelf';
@@ -70,7 +69,8 @@ export class Cart {
   /** Rejects with what to tell the guest, and keeps the lines. */
   async send(): Promise<void> {
     const { api, tableToken, now } = this.options;
-    const draft = { ...this.draft(), unanswered: true, at: now() };
+    const before = this.draft();
+    const draft = { ...before, unanswered: true, at: now() };
     const { clientId } = draft;
     if (draft.lines.length === 0) return this.reread();
     this.write(this.draftKey, [draft]);
@@ -83,7 +83,7 @@ export class Cart {
     try {
       await api.call('guest.order', { tableToken, clientId, lines });
     } catch (error) {
-      if (error instanceof Refusal && this.draft().clientId === clientId) this.reopen(draft, error);
+      if (error instanceof Refusal && this.draft().clientId === clientId) this.refuse(before, error);
       throw error;
     }
     this.arrived(clientId);
@@ -94,10 +94,10 @@ export class Cart {
     if (this.draft().clientId === clientId) this.write(this.draftKey, []);
   }
 
-  /** A final refusal is remembered under its `clientId`. After "too many", the same one still guards against a copy. */
-  private reopen(draft: Draft, refusal: Refusal): void {
-    const clientId = isFinalRefusal(refusal) ? this.options.newId() : draft.clientId;
-    this.write(this.draftKey, [{ ...draft, clientId, unanswered: false }]);
+  /** A final refusal is remembered under its `clientId`. "Too many" says nothing of an earlier, unanswered try. */
+  private refuse(before: Draft, refusal: Refusal): void {
+    const reopened = { ...before, clientId: this.options.newId(), unanswered: false };
+    this.write(this.draftKey, [refusal.isFinal ? reopened : before]);
   }
 
   private change(edit: (lines: ChosenLine[]) => ChosenLine[]): void {

@@ -49,7 +49,7 @@ export const text = {
     noAllergens: 'Alerjen içermez',
     ingredients: 'İçindekiler',
     calories: 'Enerji',
-    kcal: (calories: number): string => `${calories} kcal`,
+    kcal: (calories: number): string => `${calories}\u00a0kcal`,
     alcohol: 'Alkol',
     pork: 'Domuz ürünü',
     contains: 'İçerir',

@@ -1,10 +1,11 @@
 import type { GuestOrder } from '@garson/contract';
 import { groupBy, REJECT_REASON_NAMES, stageOfSentOrder, sum } from '@garson/domain';
 import type { BranchReading, Guest, Run } from '../core/context';
+import { inBranch } from '../db/in-branch';
 import { showRequested } from './requested-lines';
 
 /**
- * A `clientId` is random, and known only to the browser that made it, so it is the guest's proof of an order.
+ * A `clientId` is random, and known to no other guest, so it is the guest's proof of an order.
  * Unlike the order's id, the browser has it even if the reply was lost.
  */
 async function loadOwnOrders({ db, branch, table }: BranchReading & Guest, clientIds: string[]): Promise<GuestOrder[]> {
@@ -14,7 +15,7 @@ async function loadOwnOrders({ db, branch, table }: BranchReading & Guest, clien
     .select(['orders.id', 'clientId', 'status', 'rejectReason', 'createdAt', 'requestedLines', 'tableId', 'label'])
     .where('clientId', 'in', clientIds)
     .where('requestedLines', 'is not', null)
-    .where('tables.branchId', '=', branch.id)
+    .where(inBranch('orders', branch.id))
     .orderBy('orders.id', 'desc')
     .execute();
   if (orders.length === 0) return [];
