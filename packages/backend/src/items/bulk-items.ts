@@ -1,7 +1,8 @@
 // Orders wait while a menu is written, and building a statement takes longer than running it. So statements for
 // many items are built apart from being run, and an import builds its own before it takes the lock.
 import { groupBy } from '@garson/domain';
-import { type CompiledQuery, type RawBuilder, type SqlBool, sql } from 'kysely';
+import { type CompiledQuery, type RawBuilder, sql } from 'kysely';
+import { inBranch } from '../db/in-branch';
 import type { Db, Row } from '../db/schema';
 
 /** Keeps a statement under both databases' limits on parameters, and quick to build. */
@@ -29,11 +30,6 @@ function* batches(items: readonly ItemWrite[]): Generator<{ columns: string[]; v
   }
 }
 
-/** For items that are looked up by id. The `|| ''` keeps SQLite off the branch's index, which would scan them all. */
-export function inBranch(branchId: string): RawBuilder<SqlBool> {
-  return sql`items."branchId" || '' = ${branchId}`;
-}
-
 export function* itemInserts(db: Db, branchId: string, items: readonly ItemWrite[]): Generator<CompiledQuery> {
   for (const { columns, values } of batches(items.map((item) => ({ ...item, branchId })))) {
     yield sql`insert into items (${sql.join(columns.map((column) => sql.id(column)))}) values ${values}`.compile(db);
@@ -50,7 +46,7 @@ export function* itemUpdates(db: Db, branchId: string, items: readonly ItemWrite
       .map((column) => sql`${sql.id(column)} = ${given(column)}`);
     if (assignments.length === 0) continue;
     yield sql`update items set ${sql.join(assignments)} from (values (${sql.join(types)}), ${values}) as given
-      where items.id = ${given('id')} and ${inBranch(branchId)} and items."archivedAt" is null`.compile(db);
+      where items.id = ${given('id')} and ${inBranch('items', branchId)} and items."archivedAt" is null`.compile(db);
   }
 }
 

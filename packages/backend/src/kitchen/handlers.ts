@@ -47,9 +47,7 @@ export const kitchenHandlers = {
       .limit(RECALL_COUNT);
     const ids = (await latest.execute()).map(({ id }) => id);
     if (ids.length === 0) return { tickets: [] };
-    const tickets = cardsOf(
-      await selectCardLines(context.db, context.branch.id).where('tickets.id', 'in', ids).execute(),
-    );
+    const tickets = cardsOf(await selectCardLines(context.db).where('tickets.id', 'in', ids).execute());
     return { tickets: tickets.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };
   },
 

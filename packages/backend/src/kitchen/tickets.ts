@@ -5,10 +5,9 @@ import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { VISIT_LABEL } from '../visits/visit';
 
-export function selectCardLines(db: Db, branchId: string) {
+export function selectCardLines(db: Db) {
   return db
     .selectFrom('tickets')
-    .where('tickets.branchId', '=', branchId)
     .innerJoin('orders', 'orders.id', 'tickets.orderId')
     .innerJoin('orderLines as line', (join) =>
       join.onRef('line.orderId', '=', 'tickets.orderId').onRef('line.ticketId', '=', 'tickets.id'),
@@ -27,11 +26,14 @@ export function selectCardLines(db: Db, branchId: string) {
 }
 
 export const selectOpenCardLines = prepared((db, { branchId }: { branchId: string }) =>
-  selectCardLines(db, branchId).where('doneAt', 'is', null),
+  selectCardLines(db).where('tickets.branchId', '=', branchId).where('doneAt', 'is', null),
 );
 
 export const selectStationCardLines = prepared((db, { branchId, stationId }: { branchId: string; stationId: string }) =>
-  selectCardLines(db, branchId).where('doneAt', 'is', null).where('tickets.stationId', '=', stationId),
+  selectCardLines(db)
+    .where('tickets.branchId', '=', branchId)
+    .where('doneAt', 'is', null)
+    .where('tickets.stationId', '=', stationId),
 );
 
 /** Cards as a cook sees them, oldest first, with the held ones last. */

@@ -3,7 +3,7 @@ import { groupBy } from '@garson/domain';
 import type { BranchReading } from '../core/context';
 import { found } from '../core/not-found';
 import { anyOf } from '../db/any-of';
-import { inBranch } from '../items/bulk-items';
+import { inBranch } from '../db/in-branch';
 import { listed } from './listed';
 
 type Branch = Pick<BranchReading, 'db' | 'branch'>;
@@ -45,7 +45,7 @@ export async function loadItems(
   let onMenu = db.selectFrom('items').where('items.archivedAt', 'is', null);
   onMenu =
     only && 'itemIds' in only
-      ? onMenu.where('items.id', 'in', anyOf(only.itemIds)).where(inBranch(branch.id))
+      ? onMenu.where('items.id', 'in', anyOf(only.itemIds)).where(inBranch('items', branch.id))
       : onMenu.where('items.branchId', '=', branch.id);
   if (only && 'categoryId' in only) onMenu = onMenu.where('categoryId', '=', only.categoryId);
 
