@@ -206,7 +206,7 @@ test("the panel prints cards and prices, pauses orders, and renews a table's cod
   await panel.button('Kartı yazdır: T2').click();
   await page.emulateMedia({ media: 'print' });
   await expect(codes).toHaveAccessibleName('T2 için QR kod');
-  await expect(page.getByRole('button')).toHaveCount(0);
+  await expect(page.getByRole('button').or(page.getByRole('banner'))).toHaveCount(0);
 
   await page.emulateMedia({ media: 'screen' });
   await page.getByRole('tab', { name: 'Fiyat listesi' }).click();

@@ -42,7 +42,12 @@ body {
     background: none;
   }
 
-  [data-screen-only] {
+  /* With `:root`, it outweighs the `display` of an element's own class. */
+  :root [data-screen-only] {
     display: none;
   }
+}
+
+.mantine-Switch-input:not(:checked, :disabled) + .mantine-Switch-track {
+  --switch-bg: var(--edge);
 }
