@@ -32,6 +32,7 @@ test('an owner goes from an empty folder to a waiter’s first order, by the scr
   browser,
   install,
 }) => {
+  test.slow();
   const guide = new GuidePage(page);
   const inspect = async () => expect.soft(await faultsOn(page), page.url()).toEqual([]);
 

@@ -83,6 +83,8 @@ test('saving the settings does not undo what a colleague changed meanwhile', asy
   const panel = await openPanel(page, server, 'ayarlar', 'patron');
   await panel.field('İş günü başlangıcı').selectOption({ label: '06:30' });
   await panel.fill({ 'İşletme adı': 'Yeni Lokanta' });
+  await panel.open('Masalar');
+  await panel.open('Ayarlar');
   await r.mudur.call('branches.update', { branchId: r.branchId, qrOrdering: false });
   await panel.button('Kaydet').click();
 

@@ -38,7 +38,12 @@
 }
 
 .footer {
-  padding-top: 16px;
+  position: sticky;
+  bottom: 0;
+  z-index: 2;
+  margin-bottom: -12px;
+  padding: 12px 0;
+  background: var(--mantine-color-body);
   border-top: 2px dotted var(--edge);
 }
 
@@ -56,4 +61,8 @@
 :root .way[data-checked] {
   background: var(--mantine-color-carbon-light);
   border-color: var(--mantine-primary-color-filled);
+}
+
+.way > :not([data-checked]) {
+  border-color: var(--edge);
 }

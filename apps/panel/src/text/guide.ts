@@ -27,7 +27,7 @@ export const guideText = {
   next: 'Devam',
   skip: 'Şimdilik geç',
   finish: 'Kurulumu bitir',
-  toPanel: 'Panele dön',
+  toPanel: 'Panele geç',
 
   business: { name: 'İşletme' },
   tables: {

@@ -67,7 +67,7 @@ export const branchesText = {
   name: 'Şube adı',
   current: 'Panel şu an bu şubede',
   setUp: 'Kurulum',
-  copyMenu: 'Başka şubeden menü kopyala',
+  copyMenu: 'Menü kopyala',
   archive: 'Şubeyi kapat',
   archiveWarning: (name: string): string =>
     `${name} şubesinde sipariş alınamayacak ve QR kodları çalışmayacak. Satışları raporlarda kalır; şubeyi sonra yeniden açabilirsiniz.`,

@@ -2,7 +2,7 @@ export const settingsText = {
   title: 'Ayarlar',
   intro: (branch: string): string => `${branch} şubesinin ayarları. Kaydedince açık ekranlara hemen yansır.`,
   saved: 'Ayarlar kaydedildi.',
-  unsaved: 'Kaydedilmemiş değişiklikler var.',
+  unsaved: 'Henüz kaydedilmedi.',
   guide: 'Kurulum rehberi',
 
   service: 'Servis',

@@ -61,7 +61,7 @@ async function assertIdle({ db, business, user }: Reading & Staff, { id, name }:
   }
 }
 
-async function setArchived(context: Writing & Staff, branchId: string, archivedAt: number | null): Promise<void> {
+async function setArchived(context: Writing, branchId: string, archivedAt: number | null): Promise<void> {
   await context.db.updateTable('branches').set({ archivedAt }).where('id', '=', branchId).execute();
 }
 

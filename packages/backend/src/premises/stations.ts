@@ -1,7 +1,7 @@
 import type { ManagedStation } from '@garson/contract';
 import { PREMISES_LIMITS, Refusal } from '@garson/domain';
 import { audit } from '../core/audit';
-import type { BranchReading, BranchWriting, Handlers, StaffWriting } from '../core/context';
+import type { BranchReading, Handlers, StaffWriting } from '../core/context';
 import { found } from '../core/not-found';
 import { listed } from '../menu/listed';
 import { menuOf } from '../menu/menu';
@@ -66,23 +66,24 @@ function assertReachable({ name, hasScreen, printerNames }: ManagedStation): voi
   throw inUse(`${name} istasyonunun yazıcısı yok; ekranı da olmazsa siparişleri kimse görmez. Önce yazıcı bağlayın.`);
 }
 
-export async function addStation(context: BranchWriting, name: string, hasScreen = true): Promise<string> {
-  const stations = await listed(context, 'stations');
-  assertAtMost(PREMISES_LIMITS.stations, stations.length + 1, 'istasyon');
-  assertNameFree('istasyon', name, stations);
-  const id = context.newId();
-  await context.db
-    .insertInto('stations')
-    .values({ id, branchId: context.branch.id, name, hasScreen, sort: await nextSort(context, 'stations') })
-    .execute();
-  return id;
-}
-
 export const stationHandlers = {
   'stations.list': async (context) => ({ stations: await loadStations(context) }),
 
-  async 'stations.create'(context, { name, hasScreen }) {
-    const stationId = await addStation(context, name, hasScreen);
+  async 'stations.create'(context, { name, hasScreen = true }) {
+    const stations = await listed(context, 'stations');
+    assertAtMost(PREMISES_LIMITS.stations, stations.length + 1, 'istasyon');
+    assertNameFree('istasyon', name, stations);
+    const stationId = context.newId();
+    await context.db
+      .insertInto('stations')
+      .values({
+        id: stationId,
+        branchId: context.branch.id,
+        name,
+        hasScreen,
+        sort: await nextSort(context, 'stations'),
+      })
+      .execute();
     await record(context, `İstasyon eklendi: ${name}`);
     return { stationId };
   },

@@ -1,6 +1,6 @@
 import type { ManagedBranch } from '@garson/contract';
 import { Button } from '@mantine/core';
-import { Archive, ClipboardCopy, Pencil, Plus } from 'lucide-react';
+import { Archive, Pencil, Plus } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { Link } from 'wouter';
 import { useCommand } from '../../data/useCommand';
@@ -69,6 +69,15 @@ export function BranchesPage(): ReactElement {
               >
                 {text.setUp}
               </Button>
+              {hasSeveral && (
+                <Button
+                  variant="default"
+                  aria-label={commonText.of(text.copyMenu, branch.name)}
+                  onClick={() => setTask({ kind: 'copy', branch })}
+                >
+                  {text.copyMenu}
+                </Button>
+              )}
               <RowAction
                 icon={Pencil}
                 label={namingText.rename}
@@ -76,20 +85,12 @@ export function BranchesPage(): ReactElement {
                 onClick={() => setTask({ kind: 'name', branch })}
               />
               {hasSeveral && (
-                <>
-                  <RowAction
-                    icon={ClipboardCopy}
-                    label={text.copyMenu}
-                    of={branch.name}
-                    onClick={() => setTask({ kind: 'copy', branch })}
-                  />
-                  <RowAction
-                    icon={Archive}
-                    label={text.archive}
-                    of={branch.name}
-                    onClick={() => setTask({ kind: 'archive', branch })}
-                  />
-                </>
+                <RowAction
+                  icon={Archive}
+                  label={text.archive}
+                  of={branch.name}
+                  onClick={() => setTask({ kind: 'archive', branch })}
+                />
               )}
             </Row>
           ))}

@@ -1,7 +1,8 @@
 import type { ManagedBranch } from '@garson/contract';
 import { can } from '@garson/domain';
 import { Button, Group, Stack, Text } from '@mantine/core';
-import { type ReactElement, useState } from 'react';
+import { useSessionStorage } from '@mantine/hooks';
+import type { ReactElement } from 'react';
 import { Link } from 'wouter';
 import { useCommand } from '../../data/useCommand';
 import { useLive } from '../../data/useLive';
@@ -32,19 +33,32 @@ export function SettingsPage(): ReactElement {
 
 const isEmpty = (edits: object): boolean => Object.keys(edits).length === 0;
 
+/** Unsaved edits are still there after a look at another page. */
+function useEdits<Values>(ofId: string) {
+  const key = `panel.edits.${useSession().user.id}.${ofId}`;
+  return useSessionStorage<Partial<Values>>({ key, defaultValue: {}, getInitialValueInEffect: false });
+}
+
 /** It holds only what was edited, so saving never undoes what a colleague changed meanwhile. */
 function SettingsForm({ stored }: { stored: ManagedBranch }): ReactElement {
   const { user, business } = useSession();
   const saveBranch = useCommand('branches.update');
   const saveBusiness = useCommand('business.update');
-  const [branchEdits, setBranchEdits] = useState<Partial<ManagedBranch>>({});
-  const [businessEdits, setBusinessEdits] = useState<Partial<BusinessSettings>>({});
+  const [branchEdits, setBranchEdits] = useEdits<ManagedBranch>(stored.id);
+  const [businessEdits, setBusinessEdits] = useEdits<BusinessSettings>(business.id);
   const isDirty = !isEmpty(branchEdits) || !isEmpty(businessEdits);
   const isSaving = saveBranch.isPending || saveBusiness.isPending;
 
   function save(): void {
     saveBranch.mutate({ branchId: stored.id, ...branchEdits }, { onSuccess: () => setBranchEdits({}) });
     if (!isEmpty(businessEdits)) saveBusiness.mutate(businessEdits, { onSuccess: () => setBusinessEdits({}) });
+  }
+
+  function discard(): void {
+    setBranchEdits({});
+    setBusinessEdits({});
+    saveBranch.reset();
+    saveBusiness.reset();
   }
 
   return (
@@ -64,10 +78,15 @@ function SettingsForm({ stored }: { stored: ManagedBranch }): ReactElement {
       </Stack>
       <Stack gap={8} className={classes.saveBar}>
         <Problem error={saveBranch.error ?? saveBusiness.error} />
-        <Group wrap="nowrap">
-          <Button flex="none" loading={isSaving} onClick={save}>
+        <Group gap={8}>
+          <Button loading={isSaving} onClick={save}>
             {commonText.save}
           </Button>
+          {isDirty && (
+            <Button variant="default" onClick={discard}>
+              {commonText.cancel}
+            </Button>
+          )}
           <Text role="status">{isDirty ? text.unsaved : saveBranch.isSuccess && text.saved}</Text>
         </Group>
       </Stack>

@@ -28,6 +28,14 @@ export function Layout(): ReactElement {
     <Stack>
       <Problem error={reorder.error} />
       {areas.length === 0 && <Text>{text.none}</Text>}
+      <Button
+        mr="auto"
+        variant={areas.length > 0 ? 'default' : 'filled'}
+        leftSection={<Plus size={20} />}
+        onClick={() => setTask({ kind: 'add' })}
+      >
+        {text.addArea}
+      </Button>
       {areas.map((area) => (
         <AreaSheet
           key={area.id}
@@ -38,14 +46,6 @@ export function Layout(): ReactElement {
           onEdit={(table) => setTask({ kind: 'edit', area, table })}
         />
       ))}
-      <Button
-        mr="auto"
-        variant={areas.length > 0 ? 'default' : 'filled'}
-        leftSection={<Plus size={20} />}
-        onClick={() => setTask({ kind: 'add' })}
-      >
-        {text.addArea}
-      </Button>
       {task?.kind === 'add' && <AddTablesDialog area={task.area} areas={areas} onClose={close} />}
       {task?.kind === 'edit' && <TableDialog area={task.area} table={task.table} areas={areas} onClose={close} />}
     </Stack>

@@ -6,7 +6,7 @@
 
 .tables {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(88px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(80px, 22vw, 96px), 1fr));
   gap: 8px;
   padding: 12px;
   border-top: 1px solid var(--mantine-color-default-border);
