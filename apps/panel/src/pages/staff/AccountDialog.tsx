@@ -1,6 +1,6 @@
 import type { Account } from '@garson/contract';
 import { can, LIMITS, ROLE_NAMES, rolesManagedBy } from '@garson/domain';
-import { Checkbox, Group, NativeSelect, NumberInput, Switch, Text, TextInput } from '@mantine/core';
+import { Checkbox, Group, NativeSelect, NumberInput, SimpleGrid, Switch, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { notifications } from '@mantine/notifications';
 import type { ReactElement } from 'react';
@@ -58,14 +58,23 @@ export function AccountDialog({ account, branches, onClose }: Props): ReactEleme
       onSubmit={form.onSubmit(save, (errors) => form.getInputNode(Object.keys(errors)[0] ?? '')?.focus())}
       onClose={onClose}
     >
-      <TextInput
-        data-autofocus
-        label={text.name}
-        maxLength={LIMITS.nameLength}
-        autoComplete="off"
-        {...form.getInputProps('name')}
-      />
-      <TextInput label={text.username} autoComplete="off" autoCapitalize="none" {...form.getInputProps('username')} />
+      {account && (
+        <Switch
+          label={text.active}
+          description={text.activeHint}
+          {...form.getInputProps('active', { type: 'checkbox' })}
+        />
+      )}
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <TextInput
+          data-autofocus={account ? undefined : true}
+          label={text.name}
+          maxLength={LIMITS.nameLength}
+          autoComplete="off"
+          {...form.getInputProps('name')}
+        />
+        <TextInput label={text.username} autoComplete="off" autoCapitalize="none" {...form.getInputProps('username')} />
+      </SimpleGrid>
       <NativeSelect
         label={text.role}
         description={text.roles[role]}
@@ -96,13 +105,6 @@ export function AccountDialog({ account, branches, onClose }: Props): ReactEleme
         <Text c="dimmed">{text.ownSecrets}</Text>
       ) : (
         <SecretInputs form={form} account={account} />
-      )}
-      {account && (
-        <Switch
-          label={text.active}
-          description={text.activeHint}
-          {...form.getInputProps('active', { type: 'checkbox' })}
-        />
       )}
     </FormDialog>
   );
