@@ -1,6 +1,6 @@
 import type { BillLine } from '@garson/contract';
 import { detailOf, foldText, formatAmount, searchFor, worthOf } from '@garson/domain';
-import { type ReactElement, useState } from 'react';
+import { type Dispatch, memo, type ReactElement, type SetStateAction, useState } from 'react';
 import { CountedRow } from '../cart/CountedRow';
 import { billText } from '../text/bill';
 import { Button, Row, SEARCH_FROM, SearchField, Stack } from '../ui';
@@ -9,6 +9,31 @@ const text = billText.units;
 
 /** More lines than this would push a form beneath them out of sight. */
 const FITS_ABOVE_A_FORM = 4;
+
+type Counts = Record<string, number>;
+
+interface RowProps {
+  line: BillLine;
+  count: number;
+  setCounts: Dispatch<SetStateAction<Counts>>;
+}
+
+const UnitRow = memo(function UnitRow({ line, count, setCounts }: RowProps): ReactElement {
+  const { id, name, qty } = line;
+  const choose = (chosen: number): void => setCounts((counts) => ({ ...counts, [id]: chosen }));
+  return (
+    <CountedRow
+      title={`${qty}× ${name}`}
+      detail={[formatAmount(line.unitPrice), detailOf(line)].filter(Boolean).join(' · ')}
+      action={
+        count < qty
+          ? { label: text.all(qty, name), onPress: () => choose(qty) }
+          : { label: text.none(qty, name), onPress: () => choose(0) }
+      }
+      stepper={{ label: name, value: count, min: 0, max: qty, onChange: choose }}
+    />
+  );
+});
 
 interface Units {
   lines: { lineId: string; qty: number }[];
@@ -22,7 +47,7 @@ interface Units {
 /** Chooses some units of some lines. One unit of a lone line, or of `firstLineId`, starts chosen. */
 export function useUnits(offered: readonly BillLine[], firstLineId?: string): Units {
   const startsWith = firstLineId ?? (offered.length === 1 ? offered[0]?.id : undefined);
-  const [counts, setCounts] = useState<Record<string, number>>(startsWith ? { [startsWith]: 1 } : {});
+  const [counts, setCounts] = useState<Counts>(startsWith ? { [startsWith]: 1 } : {});
   const [search, setSearch] = useState('');
   const [keptIds, setKeptIds] = useState(firstLineId && offered.length > 1 ? [firstLineId] : undefined);
   // Someone else may shorten a line while this is open.
@@ -30,23 +55,6 @@ export function useUnits(offered: readonly BillLine[], firstLineId?: string): Un
   const chosen = offered.map((line) => ({ ...line, qty: countOf(line) })).filter(({ qty }) => qty > 0);
   const matches = searchFor(search);
   const shown = offered.filter(({ id, name }) => (keptIds ? keptIds.includes(id) : matches(foldText(name))));
-
-  const rowOf = (line: BillLine): ReactElement => {
-    const count = (qty: number): void => setCounts({ ...counts, [line.id]: qty });
-    return (
-      <CountedRow
-        key={line.id}
-        title={`${line.qty}× ${line.name}`}
-        detail={[formatAmount(line.unitPrice), detailOf(line)].filter(Boolean).join(' · ')}
-        action={
-          countOf(line) < line.qty
-            ? { label: text.all(line.qty, line.name), onPress: () => count(line.qty) }
-            : { label: text.none(line.qty, line.name), onPress: () => count(0) }
-        }
-        stepper={{ label: line.name, value: countOf(line), min: 0, max: line.qty, onChange: count }}
-      />
-    );
-  };
 
   return {
     lines: chosen.map(({ id, qty }) => ({ lineId: id, qty })),
@@ -62,7 +70,9 @@ export function useUnits(offered: readonly BillLine[], firstLineId?: string): Un
             <SearchField label={text.search} value={search} onChange={setSearch} />
           </Stack>
         )}
-        {shown.map(rowOf)}
+        {shown.map((line) => (
+          <UnitRow key={line.id} line={line} count={countOf(line)} setCounts={setCounts} />
+        ))}
         {shown.length === 0 && <Row tone="pencil" title={text.noMatch} />}
         {keptIds && <Button kind="quiet" label={text.more} onPress={() => setKeptIds(undefined)} />}
       </>

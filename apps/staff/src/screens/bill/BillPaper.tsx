@@ -1,6 +1,6 @@
 import type { Bill, BillLine } from '@garson/contract';
 import { formatAmount, minus, paidPartCount, ZERO } from '@garson/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { LineRow } from '../../cart/LineRow';
 import { billText as text } from '../../text/bill';
@@ -49,7 +49,12 @@ function Parts({ bill: { parts, paid } }: { bill: Bill }): ReactElement {
   );
 }
 
-export function BillPaper({ bill, onSheet }: { bill: Bill; onSheet: (sheet: BillSheet) => void }): ReactElement {
+interface Props {
+  bill: Bill;
+  onSheet: (sheet: BillSheet) => void;
+}
+
+export const BillPaper = memo(function BillPaper({ bill, onSheet }: Props): ReactElement {
   const open = bill.status === 'open';
   return (
     <ScrollView tabIndex={0}>
@@ -79,4 +84,4 @@ export function BillPaper({ bill, onSheet }: { bill: Bill; onSheet: (sheet: Bill
       )}
     </ScrollView>
   );
-}
+});
