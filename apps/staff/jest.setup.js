@@ -4,3 +4,8 @@ jest.mock('expo-notifications', () => ({}));
 
 // WatermelonDB announces every database that it opens.
 require('@nozbe/watermelondb/utils/common/logger').default.silence();
+
+// Outside production it also sets a 1.5 s timer for each write that has to wait, and never clears it, which kept
+// Jest's workers from exiting.
+const startTimer = setTimeout;
+globalThis.setTimeout = Object.assign((...args) => startTimer(...args).unref(), startTimer);

@@ -52,6 +52,12 @@ export class ServerLink {
     this.api.connection.check();
   }
 
+  /** If the socket has outlived a spell in the background, no reconnect comes to bring the screens up to date. */
+  wake(): void {
+    this.check();
+    if (this.api.connection.isOnline()) this.refreshQueries();
+  }
+
   /** Live queries look after themselves; this is for those that were read once. */
   refreshQueries(): void {
     this.parts.store.dispatch(serverData.util.invalidateTags(['readOnce']));

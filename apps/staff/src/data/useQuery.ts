@@ -5,7 +5,7 @@ import type { Remote } from './remote';
 import { serverData } from './serverData';
 import { useOfflineCopy } from './useOfflineCopy';
 
-/** Reads a query when the screen opens, after each command from this device, and on reconnecting. `null` reads nothing. */
+/** Reads a query when the screen opens, after each command from this device, and on reconnecting or waking. `null` reads nothing. */
 export function useQuery<Name extends QueryName>(name: Name, input: Input<Name> | null): Remote<Result<Name>> {
   const query = serverData.useReadOnceQuery(input === null ? skipToken : { name, input });
   const copy = useOfflineCopy(name, query.currentData ? null : input);

@@ -32,7 +32,7 @@ export function DeviceProvider({ children }: { children: ReactNode }): ReactElem
 }
 
 export function StartedDevice({ device, children }: { device: Device; children: ReactNode }): ReactElement {
-  useEffect(() => host.onWake(() => device.link.check()), [device]);
+  useEffect(() => host.onWake(() => device.link.wake()), [device]);
   return (
     <DeviceContext value={device}>
       <Provider store={device.store}>{children}</Provider>

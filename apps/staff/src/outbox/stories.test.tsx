@@ -62,6 +62,19 @@ test.each([
   expect(app.device.values.keys('cart:')).toEqual([]);
 });
 
+test('a server that restarts between a commit and its reply gets each order once, in turn', async () => {
+  const app = await atTable();
+  app.network.state = 'deaf';
+  for (const item of ['Ayran', 'Çay']) await send(item);
+  await waitFor(async () => expect(await onServer(app)).toEqual(['Ayran by Ali']));
+
+  app.network.state = 'up';
+  app.network.restartServer();
+  await app.pass(1_000);
+  await drained(app);
+  expect(await onServer(app)).toEqual(['Ayran by Ali', 'Çay by Ali']);
+});
+
 test('the app starts offline with its floor, menu and half-built cart, and sends when the server is back', async () => {
   const app = await atTable();
   await addToCart('Çay');

@@ -1,3 +1,4 @@
+import { Backend } from '@garson/backend';
 import { localApi, type Restaurant } from '@garson/backend/testing';
 import type { Platform } from '@garson/client';
 import type { ServerMessage } from '@garson/contract';
@@ -9,12 +10,16 @@ export interface LocalNetwork extends Platform {
   /** `down` fails requests and sockets. `silent` swallows requests, and `deaf` delivers them but not their replies. */
   state: 'up' | 'down' | 'silent' | 'deaf';
   dropSockets(): void;
+  /** A new backend on the same database, which remembers nothing else. */
+  restartServer(): void;
   /** Moves the restaurant's clock, which is the only thing that runs the app's timers. */
   pass(ms: number): Promise<void>;
 }
 
 /** Carries the real client's requests and socket to the local `Api`. */
-export function localNetwork({ backend, clock }: Restaurant): LocalNetwork {
+export function localNetwork(restaurant: Restaurant): LocalNetwork {
+  const { clock } = restaurant;
+  let { backend } = restaurant;
   const timers = new Set<{ at: number; run: () => void }>();
   const sockets = new Set<{ push(message: ServerMessage): void; drop(): void }>();
   const never = new Promise<never>(() => undefined);
@@ -90,6 +95,11 @@ export function localNetwork({ backend, clock }: Restaurant): LocalNetwork {
           stops.set(id, stop);
         },
       };
+    },
+
+    restartServer() {
+      backend = new Backend(backend.core.database, backend.core.env);
+      network.dropSockets();
     },
 
     dropSockets() {

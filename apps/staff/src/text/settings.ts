@@ -7,12 +7,15 @@ export const settingsText = {
   unchecked: 'PIN, bağlantı gelince kontrol edilecek',
   password: {
     title: 'Şifremi değiştir',
+    use: 'Giriş yaparken yazılır',
     chosen: 'Yeni şifre',
     rule: `En az ${MIN_PASSWORD_LENGTH} karakter. Diğer cihazlardaki oturumlarınız kapanır.`,
     changed: 'Şifreniz değişti',
   },
   pin: {
     title: 'PIN’imi değiştir',
+    use: 'Ortak cihazı açarken girilir',
+    useOfManager: 'İşlem onaylarken girilir',
     chosen: 'Yeni PIN',
     rule: `${PIN_DIGITS.min}–${PIN_DIGITS.max} rakam.`,
     changed: 'PIN’iniz değişti',

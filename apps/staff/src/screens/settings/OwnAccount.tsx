@@ -1,4 +1,4 @@
-import { ROLE_NAMES } from '@garson/domain';
+import { ROLE_NAMES, signsInByPin } from '@garson/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -32,6 +32,7 @@ export function OwnAccount(): ReactElement {
         chevron
         icon={KeyRound}
         title={text.password.title}
+        subtitle={text.password.use}
         disabledReason={needsServer}
         onPress={() => setChanging('password')}
       />
@@ -39,6 +40,7 @@ export function OwnAccount(): ReactElement {
         chevron
         icon={RectangleEllipsis}
         title={text.pin.title}
+        subtitle={signsInByPin(role) ? text.pin.use : text.pin.useOfManager}
         disabledReason={needsServer}
         onPress={() => setChanging('pin')}
       />
