@@ -53,6 +53,11 @@
   font-variant-numeric: tabular-nums;
 }
 
+/* A line may break after a minus sign. */
+.amount {
+  white-space: nowrap;
+}
+
 .soldOut {
   display: flex;
   flex-direction: column;

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Ledger, TwoLines } from '../../../ledger/Ledger';
 import { menuText } from '../../../text/menu';
 import { Problem } from '../../../ui/Problem';
+import classes from '../menu.module.css';
 
 const text = menuText.prices;
 
@@ -20,10 +21,8 @@ interface Props {
 function optionChanges({ options }: PriceChange<MenuItem>): ReactElement[] {
   return options.map(({ option, priceDelta }) => (
     <Text key={option.id} span inherit display="block">
-      {option.name}{' '}
-      <Text span inherit style={{ whiteSpace: 'nowrap' }}>
-        {formatAmount(option.priceDelta)} → {formatAmount(priceDelta)}
-      </Text>
+      {option.name} <span className={classes.amount}>{formatAmount(option.priceDelta)} →</span>{' '}
+      <span className={classes.amount}>{formatAmount(priceDelta)}</span>
     </Text>
   ));
 }
