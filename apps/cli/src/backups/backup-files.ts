@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync, statfsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { BACKUP_EVERY_MS, BACKUP_REASONS, type Backup, type BackupReason } from '@garson/domain';
 
@@ -15,6 +15,11 @@ export function backupPath(folder: string, takenAt: number, reason: BackupReason
 /** Where a copy is written until it has been checked. */
 export function unfinishedPath(target: string): string {
   return `${target}.${randomUUID()}.unfinished`;
+}
+
+export function freeBytesIn(folder: string): number {
+  const { bavail, bsize } = statfsSync(folder);
+  return bavail * bsize;
 }
 
 function namesIn(folder: string): string[] {

@@ -1,7 +1,7 @@
-import { rmSync, statfsSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { putInPlace, withFile } from '../data/sqlite-file';
-import { unfinishedPath } from './backup-files';
+import { freeBytesIn, unfinishedPath } from './backup-files';
 
 /** Left free after a copy, so that a backup is never what makes an order fail. */
 const SPARE_BYTES = 64 * 1024 * 1024;
@@ -24,8 +24,8 @@ export function copyDatabase(source: string, target: string): void {
           .prepare('select page_count * page_size from pragma_page_count, pragma_page_size')
           .pluck()
           .get();
-        const { bavail, bsize } = statfsSync(dirname(target));
-        if (bavail * bsize < Number(bytes) + SPARE_BYTES) throw failure('ENOSPC', 'diskte yeterli boş yer yok');
+        if (freeBytesIn(dirname(target)) < Number(bytes) + SPARE_BYTES)
+          throw failure('ENOSPC', 'diskte yeterli boş yer yok');
         db.prepare('VACUUM INTO ?').run(unfinished);
       },
       { readonly: true },

@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import { BACKUP_EVERY_MS, type BackupLog, latestBackup, MINUTE_MS } from '@garson/domain';
 import type { DataFolder } from '../data/data-folder';
-import { listBackups, removeAbandoned } from './backup-files';
+import { freeBytesIn, listBackups, removeAbandoned } from './backup-files';
 import { faultOf, type takeBackup } from './take-backup';
 import { expendable } from './thinning';
 
@@ -63,6 +63,6 @@ export class HourlyBackups {
     this.lastFailure = undefined;
     // Copies dated in the future, by a clock that was wrong, must not push today's out.
     const past = listBackups(folder.backups).filter(({ takenAt }) => takenAt <= Date.now());
-    for (const { path } of expendable(past)) rmSync(path);
+    for (const { path } of expendable(past, freeBytesIn(folder.backups))) rmSync(path);
   }
 }
