@@ -64,6 +64,9 @@ test('two waiters share a device offline, and each one’s orders go by themselv
 test('a made-up password on a manager’s locked device opens only order taking, and sends nothing', async () => {
   const app = await lockedOffline('mudur');
   await unlock('Murat', 'uydurma', 'Şifre');
+  await press('Ayarlar', 'tab');
+  expect(await screen.findByRole('button', { name: 'Çıkış yap' })).toBeDisabled();
+  await press('Masalar', 'tab');
   await order('T1', 'Rakı');
   expect(screen.queryByRole('tab', { name: 'Kasa' })).toBeNull();
 

@@ -9,7 +9,7 @@ import { useStack } from '../../navigation/useStack';
 import { useOutbox } from '../../outbox/useOutbox';
 import { useQueueBlock } from '../../outbox/useQueueBlock';
 import { PrinterStatus } from '../../printing/PrinterStatus';
-import { useSession } from '../../session/useSession';
+import { useSession, useSessionState } from '../../session/useSession';
 import { queueText } from '../../text/queue';
 import { sessionText } from '../../text/session';
 import { settingsText as text } from '../../text/settings';
@@ -24,7 +24,9 @@ export function SettingsScreen(): ReactElement {
   const stack = useStack();
   const online = useOnline();
   const queued = useOutbox().orders.length;
-  const blocked = useQueueBlock();
+  // Offline nobody could sign back in, so an unchecked PIN is not enough to sign out.
+  const { claimId } = useSessionState();
+  const blocked = useQueueBlock() ?? (claimId && text.unchecked);
 
   return (
     <Screen scroll title={text.title} subtitle={`${business.name} · ${branch.name}`} onBack={useBack()}>
