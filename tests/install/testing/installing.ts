@@ -17,7 +17,7 @@ const QUICK_COMPILE = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
 
 export async function npm(cwd, args, env = { PATH, ...QUICK_COMPILE }) {
   const options = { cwd, env: { ...process.env, ...env }, maxBuffer: 64 * 1024 * 1024 };
-  return (await promisify(execFile)('npm', args, options)).stdout;
+  return (await promisify(execFile)('npm', [...args, '--loglevel=error'], options)).stdout;
 }
 
 export function packagesUnder(folder) {

@@ -46,12 +46,14 @@ function* inBatches(rows: Iterable<unknown[]>): Generator<unknown[][]> {
 async function copyTable(source: Sqlite.Database, db: Db, table: string): Promise<void> {
   const select = source.prepare<[], unknown[]>(`select * from "${table}"`).raw();
   const columns = sql.join(select.columns().map(({ name }) => sql.id(name)));
-  await sql`create temporary table arriving as select ${columns} from ${sql.id(table)} with no data`.execute(db);
+  // A name of its own, since a connection remembers a statement's parameter types by its text.
+  const arriving = sql.id(`arriving_${table}`);
+  await sql`create temporary table ${arriving} as select ${columns} from ${sql.id(table)} with no data`.execute(db);
   for (const batch of inBatches(select.iterate())) {
-    await sql`insert into arriving values ${sql.join(batch.map((row) => sql`(${sql.join(row)})`))}`.execute(db);
+    await sql`insert into ${arriving} values ${sql.join(batch.map((row) => sql`(${sql.join(row)})`))}`.execute(db);
   }
-  await sql`insert into ${sql.id(table)} (${columns}) select * from arriving`.execute(db);
-  await sql`drop table arriving`.execute(db);
+  await sql`insert into ${sql.id(table)} (${columns}) select * from ${arriving}`.execute(db);
+  await sql`drop table ${arriving}`.execute(db);
   await sql`analyze ${sql.id(table)}`.execute(db);
 }
 
