@@ -66,6 +66,14 @@ test('every row arrives as it was, devices stay signed in, and the old file take
   await expectExactlyConfirmed({ url }, service);
 });
 
+test('a café of one branch and one room moves, though its tables of one row look alike', SLOW, async () => {
+  const branches = [{ name: 'Merkez', areas: [{ name: 'Salon', tables: ['T1'] }] }];
+  const r = await restaurantInFolder({ blueprint: { ...TEST_BUSINESS, branches } });
+  const url = await emptyDatabase();
+  const kept = (await move(r.data, url)).stdout.trim();
+  expect(await rowsIn({ url }, tablesOf(kept))).toEqual(await rowsIn({ file: kept }, tablesOf(kept)));
+});
+
 test('a move that cannot finish leaves both databases as they were', SLOW, async () => {
   const { data, file } = folderInFormat(1);
   const failed = (words) => ({ code: 1, stdout: '', stderr: expect.stringContaining(words) });

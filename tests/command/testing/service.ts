@@ -29,10 +29,10 @@ export async function prepareRestaurant(source: DatabaseSource, options: Restaur
   return { ...r, source, takeaway, token: r.mudur.signedIn.token };
 }
 
-export async function restaurantInFolder() {
+export async function restaurantInFolder(options?: RestaurantOptions) {
   const data = scratch();
   const file = join(data, 'garson.sqlite');
-  return { ...(await prepareRestaurant({ file })), data, file };
+  return { ...(await prepareRestaurant({ file }, options)), data, file };
 }
 
 /**
