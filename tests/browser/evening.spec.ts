@@ -117,6 +117,7 @@ test('a Friday night on five devices ends in a report that matches the books', a
     await shared.filter('Masalarım');
     await expect(shared.tile('T1')).toHaveAccessibleName(new RegExp(`${lira(T1_GROSS)}, .*Ece`));
     await expect(shared.tile('T3')).toBeHidden();
+    await expect(kitchen.card('T1, 1. servis, Izgara')).toContainText('önceki: T3');
   });
 
   await test.step('the cook recalls a card and runs out of Künefe', async () => {

@@ -1,9 +1,9 @@
-import { expect, test } from './support/fixtures';
+import { expect, TABLET, test } from './support/fixtures';
 import { guestMenu } from './sweep/guest';
 import { faultsOn } from './sweep/inspect';
 import { panelPages } from './sweep/panel';
 import { setScene } from './sweep/scene';
-import { STAFF_TOURS } from './sweep/staff';
+import { STAFF_TOURS, twoPanes } from './sweep/staff';
 import { Tour } from './sweep/tour';
 
 const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
@@ -16,6 +16,11 @@ for (const { title, username, walk } of STAFF_TOURS) {
     await walk(inspecting(await device(username, SMALL_PHONE)));
   });
 }
+
+test('a tablet’s two-pane screens are accessible and Turkish', async ({ restaurant, device }) => {
+  await setScene(restaurant);
+  await twoPanes(inspecting(await device('mudur', TABLET)));
+});
 
 test('the guest menu is accessible, Turkish, and fits 360 points', async ({ restaurant, guest }) => {
   await setScene(restaurant);

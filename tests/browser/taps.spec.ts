@@ -1,5 +1,6 @@
 import { ApprovalsPage } from './pages/approvals';
 import { FloorPage } from './pages/floor';
+import { TablePage } from './pages/table';
 import { expect, TABLET, test } from './support/fixtures';
 
 /** What the page itself saw of a job. A key or a scroll counts as a tap, so nothing can be reached for free. */
@@ -24,10 +25,10 @@ for (const [name, screen] of Object.entries({ phone: {}, tablet: TABLET })) {
     await r.kasiyer.call('shifts.open', { branchId: r.branchId, openingFloat: 0 });
     const floor = new FloorPage(await device('kasiyer', screen));
     const totalIs = (total) => expect.poll(async () => (await r.onFloor('T1')).visit?.total).toBe(total);
-    let table;
+    const table = new TablePage(floor.page);
 
     const twoItems = await tapsFor(floor, async () => {
-      table = await floor.open('T1');
+      await floor.open('T1');
       await table.item('Adana').click();
       await table.item('Pilav').click();
       await table.send();

@@ -24,4 +24,6 @@ export async function panelPages(tour: Tour): Promise<void> {
       .first();
     if (await add.isVisible()) await tour.peek(`panel: ${title}, form`, add);
   }
+  await page.goto(new URL('/panel/menu/aktar', page.url()).href);
+  await tour.see('panel: menu import', page.getByRole('heading', { level: 1 }));
 }

@@ -97,6 +97,7 @@ async function managing(tour: Tour) {
   await tour.peek('calendar', /^Gün seç/);
   await tour.tap('Geri', tab(tour, 'Ayarlar'));
   await tour.see('settings', tour.button('Çıkış yap'));
+  await tour.peek('new PIN', /^PIN’imi değiştir/);
   await tour.tap('Çıkış yap');
   await tour.see('sign-in', tour.button('Giriş yap'));
   await signIn(tour.page, 'patron', 'yanlış');
@@ -114,6 +115,16 @@ async function cooking(tour: Tour) {
   await tour.tap('Geri');
   await tour.page.context().setOffline(true);
   await tour.see('kitchen offline', 'Garsonlara haber verin');
+}
+
+/** The screens that a tablet lays out in two panes. */
+export async function twoPanes(tour: Tour): Promise<void> {
+  await tour.tap(/^T1, /);
+  await tour.see('table beside the menu', '1 ürün hazır');
+  await tour.tap('Ödeme al');
+  await tour.see('bill beside the keypad', tour.page.getByRole('button', { name: 'Ödemeyi onayla', disabled: false }));
+  await tour.tap('Geri', 'Geri', tab(tour, 'Kasa'));
+  await tour.see('bills beside the shifts', tour.button(/^T1 /));
 }
 
 /** Between them, every screen of the staff app and its main sheets, on a phone or a tablet. */

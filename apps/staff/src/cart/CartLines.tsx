@@ -1,6 +1,6 @@
 import type { Menu } from '@garson/contract';
 import { detailOf, formatAmount, LIMITS, lineKey, totalOf } from '@garson/domain';
-import Pause from 'lucide-react-native/icons/pause';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { memo, type ReactElement } from 'react';
 import { useSession } from '../session/useSession';
 import { orderText } from '../text/order';
@@ -39,7 +39,7 @@ export function CartLines({ handle, menu, onEdit }: Props): ReactElement | null 
           trailing={
             <Chip
               multiple
-              icon={Pause}
+              icon={CirclePause}
               label={orderText.cart.hold}
               selected={held.includes(course)}
               onPress={() => change((current) => holdCourse(current, course, !held.includes(course)))}

@@ -70,5 +70,5 @@ const useStyles = makeStyles((colors) => ({
   inBar: { flex: 1, minHeight: 60, borderTopWidth: 3 },
   inRail: { width: 88, minHeight: 76, borderLeftWidth: 3 },
   selected: { borderColor: colors.carbon, backgroundColor: colors.carbonWash },
-  count: { position: 'absolute', top: -space.xs, left: 18 },
+  count: { position: 'absolute', top: -space.sm, left: 22 },
 }));

@@ -53,6 +53,7 @@ const useStyles = makeStyles((colors) => ({
     minHeight: size.target,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     paddingLeft: space.xs,
     paddingRight: space.gutter,

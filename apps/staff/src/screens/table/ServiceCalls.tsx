@@ -1,7 +1,7 @@
 import type { Visit } from '@garson/contract';
 import { unitsOf } from '@garson/domain';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
-import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { coursesOf } from '../../cart/cart';
 import { useOnline } from '../../data/useOnline';
@@ -51,7 +51,7 @@ export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
         <Banner
           key={course}
           tone="waiting"
-          icon={Pause}
+          icon={CirclePause}
           title={tableText.held(course)}
           detail={listOf(held.filter((line) => line.course === course))}
           action={{
