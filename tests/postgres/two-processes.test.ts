@@ -110,6 +110,18 @@ test('a crash of PostgreSQL is told clearly, loses nothing, and needs no restart
   expect(await Promise.all(servers.map((server) => server.stop('SIGTERM')))).toEqual([0, 0]);
 });
 
+test('a database that gives no answer fails the health check, and does not hang it', SLOW, async () => {
+  const url = await emptyDatabase();
+  const server = await programOn(url).start('serve', '--data', scratch());
+  const whileLocked = await withDb({ url }, (db) =>
+    db.transaction().execute(async (locking) => {
+      await sql`lock table installation`.execute(locking);
+      return server.health();
+    }),
+  );
+  expect([whileLocked, await server.health()]).toEqual([503, 200]);
+});
+
 test('processes that start together on an empty database migrate it once, and fill it once', SLOW, async () => {
   const url = await emptyDatabase();
   const servers = await Promise.all(
