@@ -25,6 +25,11 @@ export function tableSpot(table: FloorTable): Spot {
   };
 }
 
+/** The party that the kitchen is cooking for, which may have paid already. */
+export function partyToServe({ visit, table }: Spot): FloorVisit | null {
+  return visit ?? table?.paidVisit ?? null;
+}
+
 export function takeawaySpots(floor: Floor): Spot[] {
   return floor.takeaways.map(({ name: label, visit, openBillIds }) => {
     const place = { takeawayName: label.replace(takeawayLabel(''), ''), visitId: visit.id };

@@ -116,7 +116,14 @@ export interface Schema extends PrintingSchema {
   };
 
   areas: Listed & { name: string };
-  tables: Listed & { areaId: string; label: string; token: string; turn: Generated<number> };
+  tables: Listed & {
+    areaId: string;
+    label: string;
+    token: string;
+    turn: Generated<number>;
+    /** The party that left last, if it did so by paying while the kitchen still had food to make for it. */
+    paidVisitId: string | null;
+  };
   stations: Listed & { name: string; hasScreen: boolean };
   categories: Listed & { name: string };
   photos: InBranch & { mimeType: string; bytes: Buffer };

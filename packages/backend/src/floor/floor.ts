@@ -7,6 +7,8 @@ import { prepared } from '../db/prepared';
 
 /** How long a paid takeaway waits on the floor for someone to mark it handed over. */
 const PAID_TAKEAWAY_MS = 120 * MINUTE_MS;
+/** Shorter, since a table that has paid may as well have left, with a card that no cook cleared. */
+const PAID_TABLE_MS = 45 * MINUTE_MS;
 
 const UNSERVED = sql`from "orderLines" where "visitId" = visits.id and "servedAt" is null`;
 const UNSERVED_UNITS = sql<number>`(select coalesce(sum(qty - "voidedQty"), 0) ${UNSERVED})`;
@@ -15,36 +17,52 @@ const HELD_LINES = sql<number>`(
   select count(*) from "orderLines" line join tickets on tickets.id = line."ticketId"
   where line."visitId" = visits.id and line.qty > line."voidedQty" and tickets."firedAt" is null)`;
 
-const selectParties = prepared((db, { branchId, paidSince }: { branchId: string; paidSince: number }) => {
-  const seated = db
-    .selectFrom('bills')
-    .select('visitId as id')
-    .where('branchId', '=', branchId)
-    .where('closedAt', 'is', null);
-  const paidTakeaways = db
-    .selectFrom('visits')
-    .select('id')
-    .where('branchId', '=', branchId)
-    .where('tableId', 'is', null)
-    .where('closedAt', '>', paidSince)
-    .where(UNSERVED_UNITS, '>', 0);
-  return db
-    .selectFrom('visits')
-    .leftJoin('users', 'users.id', 'visits.waiterId')
-    .select([
-      'visits.id',
-      'tableId',
-      'visits.name',
-      'billRequested',
-      'openedAt',
-      'guestCount',
-      'waiterId',
-      'users.name as waiterName',
-    ])
-    .select([READY_UNITS.as('readyCount'), HELD_LINES.as('heldLines')])
-    .where('visits.id', 'in', seated.unionAll(paidTakeaways))
-    .orderBy('visits.id');
-});
+const selectParties = prepared(
+  (
+    db,
+    { branchId, takeawaysSince, tablesSince }: { branchId: string; takeawaysSince: number; tablesSince: number },
+  ) => {
+    const seated = db
+      .selectFrom('bills')
+      .select('visitId as id')
+      .where('branchId', '=', branchId)
+      .where('closedAt', 'is', null);
+    const paidTakeaways = db
+      .selectFrom('visits')
+      .select('id')
+      .where('branchId', '=', branchId)
+      .where('tableId', 'is', null)
+      .where('closedAt', '>', takeawaysSince)
+      .where(UNSERVED_UNITS, '>', 0);
+    const paidTables = db
+      .selectFrom('tables')
+      .leftJoin('visits as next', (join) =>
+        join.onRef('next.tableId', '=', 'tables.id').on('next.closedAt', 'is', null),
+      )
+      .innerJoin('visits', 'visits.id', 'tables.paidVisitId')
+      .select('visits.id')
+      .where('tables.branchId', '=', branchId)
+      .where('next.id', 'is', null)
+      .where('visits.closedAt', '>', tablesSince)
+      .where(UNSERVED_UNITS, '>', 0);
+    return db
+      .selectFrom('visits')
+      .leftJoin('users', 'users.id', 'visits.waiterId')
+      .select([
+        'visits.id',
+        'tableId',
+        'visits.name',
+        'billRequested',
+        'openedAt',
+        'guestCount',
+        'waiterId',
+        'users.name as waiterName',
+      ])
+      .select([READY_UNITS.as('readyCount'), HELD_LINES.as('heldLines')])
+      .where('visits.id', 'in', seated.unionAll(paidTakeaways).unionAll(paidTables))
+      .orderBy('visits.id');
+  },
+);
 
 const selectTables = prepared((db, { branchId }: { branchId: string }) =>
   db
@@ -83,7 +101,11 @@ interface Party {
 async function loadParties(context: BranchReading): Promise<Party[]> {
   const { db, branch, now } = context;
   const billsByVisit = groupBy(await openBalances(context), ({ visitId }) => visitId);
-  const visits = await selectParties(db, { branchId: branch.id, paidSince: now - PAID_TAKEAWAY_MS });
+  const visits = await selectParties(db, {
+    branchId: branch.id,
+    takeawaysSince: now - PAID_TAKEAWAY_MS,
+    tablesSince: now - PAID_TABLE_MS,
+  });
 
   return visits.map(
     ({ id, tableId, name, billRequested, openedAt, guestCount, waiterId, waiterName, readyCount, heldLines }) => {
@@ -132,7 +154,8 @@ export async function loadFloor(context: BranchReading): Promise<Floor> {
     areas: (await context.cached(loadAreas)).map((area) => ({
       ...area,
       tables: (tablesByArea.get(area.id) ?? []).map(({ id, label, turn }) => {
-        const party = partiesByTable.get(id)?.[0];
+        const there = partiesByTable.get(id)?.[0];
+        const party = there?.openBillIds.length ? there : undefined;
         return {
           id,
           label,
@@ -142,6 +165,7 @@ export async function loadFloor(context: BranchReading): Promise<Floor> {
           openRequests: unanswered.get(`request ${id}`)?.length ?? 0,
           turn,
           visit: party?.visit ?? null,
+          paidVisit: there && !party ? there.visit : null,
         };
       }),
     })),

@@ -39,6 +39,34 @@ test('a guest count comes with the first order, outlasts the next, and can be ch
   }
 });
 
+test('a table that pays first is free, and is still badged when its food is ready', async () => {
+  const r = await restaurant();
+  async function payFirst(label) {
+    const { visitId, billId } = await r.order(label, 'Adana');
+    await r.kasiyer.call('bills.pay', { billId, method: 'card', amount: r.item('Adana').price });
+    return visitId;
+  }
+  const [served, replaced] = [await payFirst('T1'), await payFirst('T2'), await payFirst('T3')];
+  await readyAll(r);
+  expect(await r.onFloor('T1')).toMatchObject({ state: 'free', visit: null, paidVisit: { id: served, readyCount: 1 } });
+
+  await r.garson.call('orders.markServed', { visitId: served });
+  expect((await r.onFloor('T1')).paidVisit).toBeNull();
+  const next = await r.order('T2', 'Pilav');
+  expect(next.visitId).not.toBe(replaced);
+  expect(await r.onFloor('T2')).toMatchObject({ visit: { id: next.visitId, readyCount: 0 }, paidVisit: null });
+  r.clock.advance(45 * 60_000);
+  expect((await r.onFloor('T3')).paidVisit).toBeNull();
+});
+
+test('a table that has eaten leaves no badge behind, even if nobody marked its food served', async () => {
+  const r = await restaurant();
+  const { billId } = await r.order('T1', 'Adana');
+  await readyAll(r);
+  await r.kasiyer.call('bills.pay', { billId, method: 'card', amount: r.item('Adana').price });
+  expect((await r.onFloor('T1')).paidVisit).toBeNull();
+});
+
 test('a table is badged with its ready units until each line is marked served', async () => {
   const r = await restaurant();
   const { visitId } = await r.order('T1', { item: 'Adana', qty: 2 }, 'Pilav', 'Su', 'Lahmacun');

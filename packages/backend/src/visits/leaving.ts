@@ -1,5 +1,6 @@
 import { LIMITS } from '@garson/domain';
 import type { BranchWriting } from '../core/context';
+import { prepared } from '../db/prepared';
 import { openBillIdsOf, type Visit } from './visit';
 
 /** Frees a table. Its party's requests and pending QR orders follow it to `toTableId`, or end if it has gone. */
@@ -7,10 +8,11 @@ export async function leaveTable(
   { db, branch, now }: BranchWriting,
   tableId: string,
   toTableId: string | null,
+  paidVisitId: string | null = null,
 ): Promise<void> {
   await db
     .updateTable('tables')
-    .set((eb) => ({ turn: eb('turn', '+', 1) }))
+    .set((eb) => ({ turn: eb('turn', '+', 1), paidVisitId }))
     .where('id', '=', tableId)
     .execute();
 
@@ -53,6 +55,15 @@ export async function kitchenLineIdsOf({ db }: BranchWriting, visitId: string): 
   return lines.map(({ id }) => id);
 }
 
+const selectUncooked = prepared((db, { visitId }: { visitId: string }) =>
+  db
+    .selectFrom('orderLines')
+    .select('id')
+    .where('visitId', '=', visitId)
+    .where('kitchenStatus', '!=', 'ready')
+    .whereRef('qty', '>', 'voidedQty'),
+);
+
 /** Ends a visit if its last bill has closed. */
 export async function endIfSettled(
   context: BranchWriting,
@@ -64,7 +75,9 @@ export async function endIfSettled(
     .set({ closedAt: context.now, billRequested: false })
     .where('id', '=', visit.id)
     .execute();
-  if (visit.tableId) await leaveTable(context, visit.tableId, null);
+  if (!visit.tableId) return;
+  const isWaiting = (await selectUncooked(context.db, { visitId: visit.id })).length > 0;
+  await leaveTable(context, visit.tableId, null, isWaiting ? visit.id : null);
 }
 
 /** Makes one party of two. Whatever was the first's, bills and food on its way included, is now the second's. */

@@ -29,6 +29,8 @@ const floorTable = z.object({
   /** How many parties have left this table. An order for a free table carries it as `seenTurn`. */
   turn: z.int(),
   visit: floorVisit.nullable(),
+  /** At a free table: a party that paid before its food was ready, until that is served. */
+  paidVisit: floorVisit.nullable(),
 });
 
 /** A party with no table; `name` is ready to show. It stays on the floor until it is both paid and handed over. */

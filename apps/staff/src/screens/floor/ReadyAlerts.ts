@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useAlert } from '../../alerts/useAlert';
-import { spotsOf } from '../../cart/place';
+import { partyToServe, spotsOf } from '../../cart/place';
 import { useSession } from '../../session/useSession';
 import { floorText } from '../../text/floor';
 import { useFloor } from './useFloor';
@@ -14,7 +14,10 @@ export function ReadyAlerts(): null {
 
   useEffect(() => {
     if (!floor) return;
-    const mine = spotsOf(floor).flatMap(({ label, visit }) => (visit?.waiter?.id === userId ? [{ label, visit }] : []));
+    const mine = spotsOf(floor).flatMap((spot) => {
+      const visit = partyToServe(spot);
+      return visit?.waiter?.id === userId ? [{ label: spot.label, visit }] : [];
+    });
     const before = known.current;
     known.current = new Map(mine.map(({ visit }) => [visit.id, visit.readyCount]));
     const readied = before ? mine.filter(({ visit }) => visit.readyCount > (before.get(visit.id) ?? 0)) : [];

@@ -4,7 +4,7 @@ import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import Hand from 'lucide-react-native/icons/hand';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Place, Spot } from '../../cart/place';
+import { type Place, partyToServe, type Spot } from '../../cart/place';
 import { floorText } from '../../text/floor';
 import { CountBadge, makeStyles, radius, space, Tap, Text, useColors } from '../../ui';
 import { nameOf, stateOf, stateWordOf, type Unsent } from './slips';
@@ -39,7 +39,7 @@ export const TableSlip = memo(function TableSlip({ spot, seated, unsent, onOpen 
   const tone = STATE_TONES[stateOf(spot)];
   const approvals = table?.pendingApprovals ?? 0;
   const requests = table?.openRequests ?? 0;
-  const ready = visit?.readyCount ?? 0;
+  const ready = partyToServe(spot)?.readyCount ?? 0;
   const total = visit && spot.openBillIds.length > 0 && formatAmount(visit.total);
   const spoken = [
     spot.label,

@@ -1,5 +1,5 @@
 import { foldText, searchFor } from '@garson/domain';
-import { placeKey, type Spot } from '../../cart/place';
+import { partyToServe, placeKey, type Spot } from '../../cart/place';
 import { floorText } from '../../text/floor';
 import type { SlipGroup, UnsentByPlace } from './slips';
 
@@ -30,7 +30,7 @@ export const BY_STATE: readonly Filter[] = [
   {
     id: 'ready',
     name: floorText.readyFilter,
-    keeps: ({ visit }) => (visit?.readyCount ?? 0) > 0,
+    keeps: (spot) => (partyToServe(spot)?.readyCount ?? 0) > 0,
     none: { title: floorText.noneReady },
   },
 ];
@@ -39,7 +39,7 @@ export function byWaiter(userId: string, unsent: UnsentByPlace): Filter {
   return {
     id: 'mine',
     name: floorText.mine,
-    keeps: ({ visit, place }) => visit?.waiter?.id === userId || unsent.has(placeKey(place)),
+    keeps: (spot) => partyToServe(spot)?.waiter?.id === userId || unsent.has(placeKey(spot.place)),
     none: { title: floorText.noneMine, detail: floorText.noneMineDetail },
   };
 }

@@ -17,6 +17,7 @@ import { EmptyState, ErrorState, LoadingState, Section, space } from '../../ui';
 import { useFloor } from '../floor/useFloor';
 import type { Picker } from '../order-entry/usePicker';
 import { NoOrders } from './NoOrders';
+import { PaidPartyCalls } from './PaidPartyCalls';
 import { QueuedOrderCard } from './QueuedOrderCard';
 import { SentOrder } from './SentOrder';
 import { ServiceCalls } from './ServiceCalls';
@@ -75,6 +76,7 @@ export function Pad({ spot, visit, menu, picker, onRepeat, onLine, onGuests }: P
       {spot.table && <TableGuestCalls tableId={spot.table.id} />}
       {spot.visit && <UnprintedTickets visitId={spot.visit.id} />}
       {visit.data && <ServiceCalls visit={visit.data} />}
+      {spot.table?.paidVisit && <PaidPartyCalls visitId={spot.table.paidVisit.id} />}
       {sent.map((order) => (
         <SentOrder key={order.id} order={order} last={order === lastRound} onRepeat={onRepeat} onLine={onLine} />
       ))}

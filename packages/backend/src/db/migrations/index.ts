@@ -4,6 +4,7 @@ import { serviceTables } from './1-service';
 import { setupTables } from './1-setup';
 import { tillTables } from './1-till';
 import { pinSessions } from './2-accounts';
+import { paidParties } from './2-floor';
 import { guestIndexes } from './2-guest';
 import { itemCourses } from './2-menu';
 import type { Migration } from './ddl';
@@ -12,5 +13,5 @@ import type { Migration } from './ddl';
 export const MIGRATIONS: readonly Migration[] = [
   (dialect) =>
     [accountTables, setupTables, serviceTables, tillTables, printingTables].flatMap((tables) => tables(dialect)),
-  (dialect) => [itemCourses, pinSessions, guestIndexes].flatMap((change) => change(dialect)),
+  (dialect) => [itemCourses, pinSessions, guestIndexes, paidParties].flatMap((change) => change(dialect)),
 ];
