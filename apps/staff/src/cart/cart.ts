@@ -26,6 +26,8 @@ export interface Cart {
   /** The order's, from the first item on: however often the cart is sent, it makes one order. */
   clientId: string;
   place: Place;
+  /** The party that was seated there when the first item went in. */
+  visitId?: string | undefined;
   lines: CartLine[];
   /** The waiter's word on holding a course, where it overrides the branch's setting. */
   holds: Record<number, boolean>;

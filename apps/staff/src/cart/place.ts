@@ -62,9 +62,13 @@ export function addressOf({ place, table, visit, openBillIds }: Spot, branchId: 
   return visit && openBillIds.length > 0 ? { visitId: visit.id } : { takeawayName: place.takeawayName, branchId };
 }
 
+export function spotOfParty(floor: Floor, visitId: string): Spot | undefined {
+  return spotsOf(floor).find(({ visit }) => visit?.id === visitId);
+}
+
 /** Where a queued order shows: with its party while that is seated, and otherwise where it was taken. */
 export function placeOfOrder(floor: Floor, { payload, cart }: { payload: Address; cart: { place: Place } }): Place {
-  const party = payload.visitId && spotsOf(floor).find(({ visit }) => visit?.id === payload.visitId);
+  const party = payload.visitId && spotOfParty(floor, payload.visitId);
   return party ? party.place : cart.place;
 }
 

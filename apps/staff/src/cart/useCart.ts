@@ -1,5 +1,5 @@
 import { unitsOf } from '@garson/domain';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useDevice } from '../device/deviceContext';
 import { useAppSelector } from '../device/store';
@@ -20,17 +20,23 @@ function useKeyPrefix(): string {
   return `cart:${user.id}:${branch.id}:`;
 }
 
-export function useCartHandle(at: Place): CartHandle {
+/** A cart begun through this handle remembers `visitId`, the party seated there. */
+export function useCartHandle(at: Place, visitId?: string): CartHandle {
   // A place is built anew at every push, so the first one is kept for as long as it names the same cart.
   const [place, setPlace] = useState(at);
   if (placeKey(place) !== placeKey(at)) setPlace(at);
+  const seated = useRef(visitId);
+  useEffect(() => {
+    seated.current = visitId;
+  }, [visitId]);
   const { values, services } = useDevice();
   const key = useKeyPrefix() + placeKey(place);
   return useMemo(
     () => ({
       key,
       change(edit) {
-        const cart = edit(values.get<Cart>(key) ?? emptyCart(services.newId(), place));
+        const before = values.get<Cart>(key) ?? emptyCart(services.newId(), place);
+        const cart = edit(before.lines.length > 0 ? before : { ...before, visitId: seated.current });
         // If the disk fails, the cart lives on in memory, and sending it says so.
         void values.set(key, cart.lines.length > 0 || cart.guestCount ? cart : undefined);
       },

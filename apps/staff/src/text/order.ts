@@ -34,6 +34,12 @@ export const orderText = {
     calories: (kcal: number): string => `${kcal} kcal`,
     ingredients: (list: string): string => `İçindekiler: ${list}`,
   },
+  partyLeft: {
+    title: 'Sipariş hangi masaya?',
+    moved: (to: string): string => `Bu siparişe başladığınızda masada olan müşteriler ${to} masasına geçti.`,
+    gone: 'Bu siparişe başladığınızda masada olan müşterilerin hesabı kapandı ya da başka bir masayla birleşti.',
+    sendTo: (table: string): string => `${table} için gönder`,
+  },
   cart: {
     title: 'Sepet',
     open: (count: number): string => `Sepet (${count})`,

@@ -2,7 +2,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CartLines } from '../../cart/CartLines';
-import type { Spot } from '../../cart/place';
+import type { Place, Spot } from '../../cart/place';
 import { SendButton } from '../../cart/SendButton';
 import { useCartHandle, useUnitsInCart } from '../../cart/useCart';
 import { useBack } from '../../navigation/useBack';
@@ -24,13 +24,13 @@ function OrderEntry({ spot }: { spot: Spot }): ReactElement {
   const stack = useStack();
   const { width } = useWindowDimensions();
   const state = useMenu();
-  const handle = useCartHandle(spot.place);
+  const handle = useCartHandle(spot.place, spot.table?.visit?.id);
   const units = useUnitsInCart(handle);
   const [picker, itemSheet] = usePicker(handle, state.menu);
   const [cartOpen, setCartOpen] = useState(false);
 
   // Unlike going back, this is harmless when a second tap on Gönder repeats it.
-  const toTable = (): void => stack.popTo('Table', spot.place);
+  const toTable = (place: Place): void => stack.popTo('Table', place);
   const send = <SendButton spot={spot} menu={state.menu} onSaved={toTable} onKept={() => setCartOpen(false)} />;
 
   return (

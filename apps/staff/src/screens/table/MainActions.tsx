@@ -1,6 +1,6 @@
 import type { Menu } from '@garson/contract';
 import { type ReactElement, useEffect, useState } from 'react';
-import type { Spot } from '../../cart/place';
+import { type Place, placeKey, type Spot } from '../../cart/place';
 import { SendButton } from '../../cart/SendButton';
 import { type CartHandle, useCartFilled } from '../../cart/useCart';
 import { useOnline } from '../../data/useOnline';
@@ -36,6 +36,12 @@ export function MainActions({ spot, handle, menu, onPay }: Props): ReactElement 
   const menuBeside = useTwoPanes();
   // Gönder keeps its place a moment after sending, so that an impatient second tap cannot land on Ödeme al.
   const sending = useLingering(useCartFilled(handle));
+  const till = useCan('till');
+  // A takeaway has no bill to request.
+  const settles = spot.openBillIds.length > 0 && (till || spot.table !== null);
+  const follow = (to: Place): void => {
+    if (placeKey(to) !== placeKey(spot.place)) stack.replaceParams(to);
+  };
   return (
     <Stack row gap="sm">
       {!menuBeside && (
@@ -46,8 +52,8 @@ export function MainActions({ spot, handle, menu, onPay }: Props): ReactElement 
           onPress={() => stack.navigate('OrderEntry', spot.place)}
         />
       )}
-      {sending || spot.openBillIds.length === 0 ? (
-        <SendButton spot={spot} menu={menu} />
+      {sending || !settles ? (
+        <SendButton spot={spot} menu={menu} onSaved={follow} />
       ) : (
         <Settle spot={spot} onPay={onPay} />
       )}

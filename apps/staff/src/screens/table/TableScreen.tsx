@@ -50,7 +50,7 @@ function Table({ spot }: { spot: Spot }): ReactElement {
   const visit = useLive('visits.get', spot.visit && { visitId: spot.visit.id });
   const menuState = useMenu();
   const { menu } = menuState;
-  const handle = useCartHandle(spot.place);
+  const handle = useCartHandle(spot.place, spot.table?.visit?.id);
   const [picker, itemSheet] = usePicker(handle, menu);
   const repeat = useRepeat(handle, menu);
 
