@@ -6,7 +6,7 @@ import { useOfflineReason } from '../data/useOfflineReason';
 import { useSession } from '../session/useSession';
 import { approvalText as text } from '../text/approval';
 import { NotLoaded } from '../till/NotLoaded';
-import { Button, Chip, EmptyState, Sheet, Stack } from '../ui';
+import { Button, Chip, EmptyState, Sheet, Stack, Text } from '../ui';
 import { PinPad } from '../ui/PinPad';
 
 export interface Approval {
@@ -15,6 +15,7 @@ export interface Approval {
 }
 
 interface Props {
+  subject: string;
   cause: string;
   pending: boolean;
   error: string | undefined;
@@ -22,7 +23,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function ApprovalSheet({ cause, pending, error, onApprove, onClose }: Props): ReactElement {
+export function ApprovalSheet({ subject, cause, pending, error, onApprove, onClose }: Props): ReactElement {
   const offline = useOfflineReason();
   const colleagues = useLive('session.colleagues', { branchId: useSession().branch.id });
   const managers = colleagues.data?.users.filter(({ role, hasPin }) => hasPin && can(role, 'manage')) ?? [];
@@ -60,6 +61,9 @@ export function ApprovalSheet({ cause, pending, error, onApprove, onClose }: Pro
       )}
       {managers.length > 0 && (
         <>
+          <Text bold numberOfLines={2}>
+            {subject}
+          </Text>
           <Stack row wrap gap="sm" role="radiogroup" aria-label={text.who}>
             {managers.map(({ id, name }) => (
               <Chip key={id} label={name} selected={id === userId} onPress={() => setChosenId(id)} />

@@ -6,8 +6,11 @@ import { type Approval, ApprovalSheet } from './ApprovalSheet';
 type Send = (approval?: Approval) => Promise<unknown>;
 
 export interface ApprovalFlow {
-  /** Calls `send`, and calls it again with a manager's PIN if the server asks for one. Never rejects. */
-  attempt(send: Send): Promise<void>;
+  /**
+   * Calls `send`, and calls it again with a manager's PIN if the server asks for one. Never rejects.
+   * `subject` tells the manager what they are signing for, since the prompt hides the form.
+   */
+  attempt(subject: string, send: Send): Promise<void>;
   pending: boolean;
   /** A failure that no PIN would mend. */
   error: Error | undefined;
@@ -17,11 +20,11 @@ export interface ApprovalFlow {
 
 /** The server decides what needs a manager. The PIN goes with that one command and is never kept. */
 export function useApproval(): ApprovalFlow {
-  const [request, setRequest] = useState<{ send: Send; cause: string }>();
+  const [request, setRequest] = useState<{ subject: string; send: Send; cause: string }>();
   const [pending, setPending] = useState(false);
   const [error, setError] = useState<Error>();
 
-  async function attempt(send: Send, approval?: Approval): Promise<void> {
+  async function attempt(subject: string, send: Send, approval?: Approval): Promise<void> {
     setPending(true);
     setError(undefined);
     try {
@@ -29,7 +32,7 @@ export function useApproval(): ApprovalFlow {
       setRequest(undefined);
     } catch (failure) {
       if (!approval && failure instanceof Refusal && failure.code === 'approvalRequired') {
-        setRequest({ send, cause: failure.message });
+        setRequest({ subject, send, cause: failure.message });
       } else if (failure instanceof Error) {
         setError(failure);
         if (isFinalRefusal(failure)) setRequest(undefined);
@@ -50,10 +53,11 @@ export function useApproval(): ApprovalFlow {
     error: request ? undefined : error,
     prompt: request ? (
       <ApprovalSheet
+        subject={request.subject}
         cause={request.cause}
         pending={pending}
         error={error?.message}
-        onApprove={(approval) => void attempt(request.send, approval)}
+        onApprove={(approval) => void attempt(request.subject, request.send, approval)}
         onClose={dismiss}
       />
     ) : null,

@@ -23,12 +23,12 @@ interface Props {
 export function VoidSheet({ billId, offered, onDone, onClose }: Props): ReactElement {
   const command = useCommand('bills.void');
   const approval = useApproval();
-  const { lines, worth, picker, proceed } = useUnits(offered);
+  const { lines, worth, summary, picker, proceed } = useUnits(offered);
   const [kind, setKind] = useState<VoidKind>('cancelled');
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
 
   const submit = handleSubmit(({ reason }) =>
-    approval.attempt(async (consent) => {
+    approval.attempt(summary, async (consent) => {
       onDone((await command.runOrThrow({ billId, lines, kind, reason, approval: consent })).bill);
     }),
   );

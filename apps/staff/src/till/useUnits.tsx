@@ -39,6 +39,8 @@ interface Units {
   lines: { lineId: string; qty: number }[];
   /** What the chosen units cost, or nothing while none is chosen. */
   worth: string | undefined;
+  /** The chosen units in a line, their worth first. */
+  summary: string;
   picker: ReactElement;
   /** For a sheet with a form under the picker: while this is set, it hides the form, and its button does this. */
   proceed: { label: string; onPress: () => void } | undefined;
@@ -55,10 +57,12 @@ export function useUnits(offered: readonly BillLine[], firstLineId?: string): Un
   const chosen = offered.map((line) => ({ ...line, qty: countOf(line) })).filter(({ qty }) => qty > 0);
   const matches = searchFor(search);
   const shown = offered.filter(({ id, name }) => (keptIds ? keptIds.includes(id) : matches(foldText(name))));
+  const worth = formatAmount(worthOf(chosen));
 
   return {
     lines: chosen.map(({ id, qty }) => ({ lineId: id, qty })),
-    worth: chosen.length > 0 ? formatAmount(worthOf(chosen)) : undefined,
+    worth: chosen.length > 0 ? worth : undefined,
+    summary: `${worth} · ${chosen.map(({ qty, name }) => `${qty}× ${name}`).join(', ')}`,
     proceed:
       offered.length > FITS_ABOVE_A_FORM && !keptIds
         ? { label: text.proceed, onPress: () => setKeptIds(chosen.map(({ id }) => id)) }

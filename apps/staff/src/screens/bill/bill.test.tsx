@@ -31,3 +31,13 @@ test('once something is paid, an equal split divides what remains', async () => 
   expect(await screen.findByLabelText('1. pay · Ödendi ₺110,00')).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^[23]\. pay ₺250,00$/)).toHaveLength(2);
 });
+
+test('a manager sees what an ikram is worth before giving their PIN', async () => {
+  await renderApp('kasiyer', { before: async (r) => void (await r.order('T1', { item: 'Pilav', qty: 4 })) });
+  await press(/^T1, /);
+  await press('Adisyonu aç');
+  await press('İkram');
+  await press('Pilav: artır');
+  await press('İkram et');
+  expect(await screen.findByText('₺120,00 · 2× Pilav')).toBeOnTheScreen();
+});

@@ -21,11 +21,11 @@ interface Props extends BillSheetProps {
 export function ComplimentarySheet({ bill, giving, offered, onDone, onClose }: Props): ReactElement {
   const command = useCommand('bills.complimentary');
   const approval = useApproval();
-  const { lines, worth, picker, proceed } = useUnits(offered);
+  const { lines, worth, summary, picker, proceed } = useUnits(offered);
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
 
   const submit = handleSubmit(({ reason }) =>
-    approval.attempt(async (consent) => {
+    approval.attempt(summary, async (consent) => {
       const input = { billId: bill.id, lines, complimentary: giving, reason: reason.trim() || undefined };
       onDone((await command.runOrThrow({ ...input, approval: consent })).bill);
     }),

@@ -45,10 +45,13 @@ export function DiscountSheet({ bill, onDone, onClose }: BillSheetProps): ReactE
   const after = parsed.ok ? balanceWith(parsed.discount) : undefined;
   const roundTotals = roundedDown(bill.total);
 
-  const apply = ({ discountType: type, discountValue: value }: Discount, reason?: string): Promise<void> =>
-    approval.attempt(async (consent) => {
+  const apply = (discount: Discount, reason?: string): Promise<void> => {
+    const { discountType: type, discountValue: value } = discount;
+    const subject = `${formatAmount(balanceWith(discount).discount)} · ${billText.discountRow(type === 'pct' ? value : undefined)}`;
+    return approval.attempt(subject, async (consent) => {
       onDone((await command.runOrThrow({ billId: bill.id, type, value, reason, approval: consent })).bill);
     });
+  };
   const submit = handleSubmit(({ reason }) => parsed.ok && apply(parsed.discount, reason.trim() || undefined));
 
   const switchTo = (next: DiscountEntry): void => {

@@ -33,7 +33,7 @@ export function MoneyBackSheet({ bill, kind, payment, onDone, onClose }: Props):
 
   const submit = handleSubmit(async ({ reason }) => {
     if (amount === undefined || lacksDrawer) return;
-    await approval.attempt(async (consent) => {
+    await approval.attempt(`${formatAmount(amount)} · ${PAYMENT_METHOD_NAMES[payment.method]}`, async (consent) => {
       const input = { paymentId: payment.id, reason, shiftId, approval: consent };
       onDone((await (kind === 'refund' ? refund.runOrThrow({ ...input, amount }) : reverse.runOrThrow(input))).bill);
     });

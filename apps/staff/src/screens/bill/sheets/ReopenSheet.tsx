@@ -15,7 +15,7 @@ export function ReopenSheet({ bill, onDone, onClose }: BillSheetProps): ReactEle
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
 
   const submit = handleSubmit(({ reason }) =>
-    approval.attempt(async (consent) => {
+    approval.attempt(`${bill.tableLabel} · ${billText.numbered(bill.number)}`, async (consent) => {
       onDone((await command.runOrThrow({ billId: bill.id, reason, approval: consent })).bill);
     }),
   );

@@ -17,7 +17,7 @@ export function WriteOffSheet({ bill, onDone, onClose }: BillSheetProps): ReactE
   const { control, handleSubmit } = useForm({ defaultValues: { name: '', reason: '' } });
 
   const submit = handleSubmit((values) =>
-    approval.attempt(async (consent) => {
+    approval.attempt(`${formatAmount(bill.remaining)} · ${values.name}`, async (consent) => {
       onDone((await command.runOrThrow({ billId: bill.id, ...values, approval: consent })).bill);
     }),
   );
