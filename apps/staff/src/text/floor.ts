@@ -16,6 +16,7 @@ export const floorText = {
   approvals: (count: number): string => `${count} onay bekliyor`,
   requests: (count: number): string => `${count} çağrı`,
   ready: (count: number): string => `${count} ürün hazır`,
+  readyUnits: (count: number): string => `${count} ürün`,
   readyAlert: (place: string): string => `${place}: servise hazır`,
   empty: 'Masa tanımlı değil — web panelinden ekleyin',
   emptyDetail: 'Yönetim panelinde Masalar sayfasını açın. Eklenen masalar burada hemen görünür.',

@@ -51,10 +51,11 @@ function Parts({ bill: { parts, paid } }: { bill: Bill }): ReactElement {
 
 interface Props {
   bill: Bill;
+  withPayments: boolean;
   onSheet: (sheet: BillSheet) => void;
 }
 
-export const BillPaper = memo(function BillPaper({ bill, onSheet }: Props): ReactElement {
+export const BillPaper = memo(function BillPaper({ bill, withPayments, onSheet }: Props): ReactElement {
   const open = bill.status === 'open';
   return (
     <ScrollView tabIndex={0}>
@@ -72,7 +73,7 @@ export const BillPaper = memo(function BillPaper({ bill, onSheet }: Props): Reac
       <Rule kind="tear" />
       <Totals bill={bill} />
       {bill.parts.length > 0 && <Parts bill={bill} />}
-      {bill.payments.length > 0 && <PaymentRows bill={bill} onSheet={onSheet} />}
+      {withPayments && bill.payments.length > 0 && <PaymentRows bill={bill} onSheet={onSheet} />}
       {bill.vat.length > 0 && (
         <Section title={text.vat}>
           <Paper>

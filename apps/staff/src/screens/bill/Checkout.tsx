@@ -15,6 +15,7 @@ import { PaymentPane } from '../payment/PaymentPane';
 import { BillFooter } from './BillFooter';
 import { BillPaper } from './BillPaper';
 import { PartyBills } from './PartyBills';
+import { PaymentRows } from './PaymentRows';
 import { SettledPane } from './SettledPane';
 import { BillSheets } from './sheets/BillSheets';
 import type { BillSheet } from './sheets/billSheet';
@@ -70,16 +71,22 @@ export function Checkout({ bill, side }: { bill: Bill; side: Side }): ReactEleme
     if (after.status === 'closed') party.leave();
   };
 
+  // Under a long bill they are out of sight, and they are what a settled one is opened for.
+  const paymentsBeside = twoPanes && !payable && bill.payments.length > 0;
   const paper = (
     <>
-      <BillPaper bill={bill} onSheet={setSheet} />
+      <BillPaper bill={bill} withPayments={!paymentsBeside} onSheet={setSheet} />
       <BillFooter bill={bill} alone={!twoPanes} onSheet={setSheet} onDone={carryOn} />
     </>
   );
   const keypad = payable ? (
     <PaymentPane seen={seen} live={bill} onSeen={setSeen} onPaid={paid} />
   ) : (
-    <SettledPane bill={bill} onDone={carryOn} />
+    <SettledPane
+      bill={bill}
+      payments={paymentsBeside ? <PaymentRows bill={bill} onSheet={setSheet} /> : null}
+      onDone={carryOn}
+    />
   );
   const onlyKeypad = !twoPanes && side === 'payment';
 

@@ -23,7 +23,10 @@ export function ReadyAlerts(): null {
     const readied = before ? mine.filter(({ visit }) => visit.readyCount > (before.get(visit.id) ?? 0)) : [];
     if (readied.length === 0) return;
     const units = readied.reduce((count, { visit }) => count + visit.readyCount, 0);
-    alert({ title: floorText.readyAlert(readied.map(({ label }) => label).join(', ')), body: floorText.ready(units) });
+    alert({
+      title: floorText.readyAlert(readied.map(({ label }) => label).join(', ')),
+      body: floorText.readyUnits(units),
+    });
   }, [floor, userId, alert]);
 
   return null;

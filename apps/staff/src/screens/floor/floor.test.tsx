@@ -24,7 +24,7 @@ test('a waiter is alerted to ready food at their own tables only, and Masalarım
   expect(tiles()).toEqual(['T1']);
 
   await act(() => readyAll(app.restaurant));
-  await waitFor(() => expect(app.alerts).toEqual([{ title: 'T1: servise hazır', body: '2 ürün hazır' }]));
+  await waitFor(() => expect(app.alerts).toEqual([{ title: 'T1: servise hazır', body: '2 ürün' }]));
 });
 
 test('a large floor is searched by name, and narrowed to its ready food', async () => {

@@ -10,7 +10,7 @@ test('a waiter is told of food for a table that paid first, and marks it served 
   await r.mutfak.call('kds.setStatus', { lineIds: [bill.lines[0].id], status: 'ready' });
 
   await press('T1, Boş, 1 ürün hazır');
-  expect(app.alerts).toMatchObject([{ body: '1 ürün hazır' }]);
+  expect(app.alerts).toMatchObject([{ body: '1 ürün' }]);
   await press('Servis edildi');
   await press('Geri');
   expect(await screen.findByRole('button', { name: 'T1, Boş' })).toBeTruthy();
