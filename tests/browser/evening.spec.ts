@@ -180,7 +180,7 @@ test('a Friday night on five devices ends in a report that matches the books', a
     await (await shared.open('Gel-al: Ayşe')).button('Ödeme al').click();
     await bill.pay('Nakit');
     await expect(murat.tile('Gel-al: Ayşe')).toHaveAccessibleName(/Ödendi/);
-    for (const label of ['T1', 'T2', 'T3', 'B1']) await expect(murat.tile(label)).toHaveAccessibleName(/Boş$/);
+    for (const label of ['T1', 'T2', 'T3', 'B1']) await expect(murat.tile(label)).toHaveAccessibleName(/, Boş/);
 
     await till.open();
     await till.closeShift(String(COUNTED / 100));
