@@ -24,8 +24,12 @@ test.each([
   expect(parseAmount(typed)).toEqual({ ok: true, amount });
 });
 
-test.each(['1,234', '1.2.3', '1e3', '', '-5'])('"%s" is refused with a message', (typed) => {
+test.each(['1,234', '1.2.3', '1e3', '', '-5', '+5'])('"%s" is refused with a message', (typed) => {
   expect(parseAmount(typed)).toEqual({ ok: false, message: expect.any(String) });
+});
+
+test('an option’s surcharge may be typed with its plus sign', () => {
+  expect(parseAmount('+15,50', { signed: true })).toEqual({ ok: true, amount: 1550 });
 });
 
 test('parsing what we format gives the same amount', () => {
