@@ -5,6 +5,7 @@ import { CircleAlert } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { Ledger, TwoLines } from '../../ledger/Ledger';
 import { menuFileText as text } from '../../text/menu-file';
+import classes from './menu-file.module.css';
 
 const NAME_LISTS = ['newCategories', 'newStations', 'ignoredColumns', 'ignoredSheets'] as const;
 
@@ -12,6 +13,11 @@ const itemColumn = {
   title: text.item,
   cell: ({ name, category }: { name: string; category: string }) => <TwoLines main={name} detail={category} />,
 };
+
+/** On a laptop the preview starts below the fold, where choosing a file would seem to have done nothing. */
+function reveal(preview: HTMLElement | null): void {
+  preview?.scrollIntoView({ block: 'start' });
+}
 
 /** `children` come straight after the summary, so that the main action is not under a long list. */
 export function ImportPreview({
@@ -24,7 +30,7 @@ export function ImportPreview({
   const { problems, additions, changes } = preview;
   if (problems.length > 0) {
     return (
-      <Stack>
+      <Stack ref={reveal} className={classes.revealed}>
         <Alert color="red" icon={<CircleAlert />} title={text.problems(problems.length)}>
           {text.problemsDetail}
         </Alert>
@@ -49,7 +55,7 @@ export function ImportPreview({
   }
 
   return (
-    <Stack>
+    <Stack ref={reveal} className={classes.revealed}>
       <Stack gap={4} role="status">
         <Text fz={18} fw={600}>
           {text.counts(additions.length, changes.length, preview.unchangedCount)}
