@@ -20,6 +20,9 @@ test('a waiter’s open floor follows the tables as a manager edits them', async
 
   await panel.button('Masa ekle: Bahçe').click();
   await panel.fill({ 'Son numara': '4' });
+  await page.goBack();
+  await expect(page.getByText('Yazdıklarınız kaydedilmedi.')).toBeVisible();
+  await panel.press('Düzenlemeye dön');
   await expect(page.getByText('2 masa eklenecek: B3, B4')).toBeVisible();
   await panel.submit('Masa ekle');
   await expect(floor.tile('B4')).toBeVisible();

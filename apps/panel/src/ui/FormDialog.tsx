@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { commonText as text } from '../text/common';
 import { Problem } from './Problem';
 import classes from './ui.module.css';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props {
   title: string;
@@ -11,7 +12,7 @@ interface Props {
   danger?: boolean;
   /** A long form: wider on a laptop, and the whole screen on a phone. */
   large?: boolean;
-  /** Something has been typed, so closing asks first. */
+  /** Something has been typed, so closing, going back and reloading ask first. */
   isDirty?: boolean;
   /** The commands that submitting may run. */
   commands: readonly { isPending: boolean; error: Error | null }[];
@@ -26,6 +27,7 @@ export function FormDialog(props: Props): ReactElement {
   const isPhone = useMediaQuery('(max-width: 36em)', false, { getInitialValueInEffect: false });
   const [isLeaving, setIsLeaving] = useState(false);
   const leave = (): void => (isDirty ? setIsLeaving(true) : onClose());
+  useLeaveGuard(isDirty === true, leave);
   return (
     <Modal
       opened
