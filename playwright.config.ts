@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/test/chromium.js';
+import { chromiumArgs, findChromium } from './scripts/test/chromium.js';
 
 export default defineConfig({
   testDir: 'tests/browser',
@@ -20,6 +20,6 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: chromiumArgs },
   },
 });

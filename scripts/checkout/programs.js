@@ -8,7 +8,8 @@ import { TaskFailure } from './progress.js';
  * @typedef {object} RunOptions
  * @property {string} [cwd]
  * @property {NodeJS.ProcessEnv} [env] Added to this process's environment.
- * @property {'stdout' | 'stderr' | 'onFailure'} [output] Where the program's output goes; standard error by default.
+ * @property {'stdout' | 'stderr' | 'atEnd' | 'onFailure'} [output] Where the program's output goes, standard error by
+ *   default; or when, if it is held back.
  */
 
 const expoOffline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_BONJOUR: '0' };
@@ -24,12 +25,12 @@ export function start(program, args, { cwd = root, env = {}, output = 'stderr' }
   // npm's shims on Windows are batch files, which only a shell can start.
   const shell = process.platform === 'win32';
   const PATH = [fromRoot('node_modules', '.bin'), dirname(process.execPath), process.env.PATH].join(delimiter);
-  const stdout = { stdout: 1, stderr: 2, onFailure: /** @type {const} */ ('pipe') }[output];
+  const isHeld = output === 'atEnd' || output === 'onFailure';
   return spawn(program, shell ? args.map((arg) => `"${arg}"`) : args, {
     cwd,
     shell,
     env: { ...process.env, ...expoOffline, PATH, ...env },
-    stdio: ['ignore', stdout, output === 'onFailure' ? 'pipe' : 2],
+    stdio: isHeld ? ['ignore', 'pipe', 'pipe'] : ['ignore', output === 'stdout' ? 1 : 2, 2],
   });
 }
 
@@ -46,7 +47,8 @@ export async function run(program, args, options) {
   const held = [];
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => held.push(chunk));
   const [code, signal] = await once(child, 'close');
+  if (options?.output === 'atEnd') process.stdout.write(Buffer.concat(held));
+  else if (code !== 0) process.stderr.write(Buffer.concat(held));
   if (code === 0) return;
-  process.stderr.write(Buffer.concat(held));
   throw new TaskFailure(`${[program, ...args].join(' ')} failed (${signal ?? `exit code ${code}`})`);
 }

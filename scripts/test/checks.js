@@ -7,24 +7,23 @@ import { step, TaskFailure } from '../checkout/progress.js';
 import { installChromium } from './chromium.js';
 
 const staff = fromRoot('apps', 'staff');
-const output = 'stdout';
 
 /**
- * What `npm test` runs, quickest first.
- * @type {Record<string, (args: string[]) => Promise<void>>}
+ * What `npm test` runs.
+ * @type {Record<string, (args: string[], output: 'stdout' | 'atEnd') => Promise<void>>}
  */
 const checks = {
-  lint: (args) => run('biome', ['check', '--error-on-warnings', ...args], { output }),
-  unused: (args) => run('knip', args, { output }),
-  async types() {
+  lint: (args, output) => run('biome', ['check', '--error-on-warnings', ...args], { output }),
+  unused: (args, output) => run('knip', args, { output }),
+  async types(_, output) {
     for (const project of typeScriptProjects()) await run('tsc', ['--project', project], { output });
   },
-  async unit(args) {
+  async unit(args, output) {
     // Tests of the command and of crashes start the bundled server.
     await build(['server']);
     await run('vitest', ['run', ...args], { output });
   },
-  screens: (args) => run('jest', args, { cwd: staff, output }),
+  screens: (args, output) => run('jest', args, { cwd: staff, output }),
   async native() {
     const platforms = ['--platform', 'android', '--platform', 'ios'];
     // Hermes's compiler has no build for Linux on Arm.
@@ -35,33 +34,41 @@ const checks = {
       output: 'onFailure',
     });
   },
-  async browser(args) {
-    await installChromium();
-    await build();
+  async browser(args, output) {
+    await Promise.all([installChromium(), build()]);
     await run('playwright', ['test', ...args], { output });
   },
 };
 
+/** Vitest, Jest and Metro each leave a core unused, so two lanes of about the same length run side by side. */
+const lanes = [
+  ['lint', 'unused', 'types', 'unit', 'native'],
+  ['screens', 'browser'],
+];
+
 /**
- * Runs every check, or the named one with its own arguments. A failure does not stop the checks after it.
+ * Runs every check, or the named one with its own arguments. A failure does not stop the other checks.
  * @param {string[]} args
  * @returns {Promise<void>}
  */
 export async function runChecks([only, ...args]) {
-  const chosen = Object.entries(checks).filter(([name]) => only === undefined || name === only);
-  if (chosen.length === 0) {
-    throw new TaskFailure(`No check is named "${only}". The checks are ${Object.keys(checks).join(', ')}.`);
-  }
+  /** @type {string[]} */
   const failed = [];
-  for (const [name, check] of chosen) {
-    try {
-      await step(name, () => check(args));
-    } catch (error) {
-      if (!(error instanceof TaskFailure)) throw error;
-      console.error(`✗ ${name}: ${error.message}`);
-      failed.push(name);
+  /** @param {string[]} names */
+  async function runLane(names) {
+    for (const name of names) {
+      const check = checks[name];
+      if (!check) throw new TaskFailure(`No check is named "${name}". The checks are ${lanes.flat().join(', ')}.`);
+      try {
+        await step(name, () => check(args, only ? 'stdout' : 'atEnd'));
+      } catch (error) {
+        if (!(error instanceof TaskFailure)) throw error;
+        console.error(`✗ ${name}: ${error.message}`);
+        failed.push(name);
+      }
     }
   }
+  await Promise.all((only ? [[only]] : lanes).map(runLane));
   if (failed.length > 0) throw new TaskFailure(`Failed: ${failed.join(', ')}. Run one alone: npm test -- ${failed[0]}`);
 }
 

@@ -18,6 +18,11 @@ export function findChromium() {
   return programNames.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name))).find(existsSync);
 }
 
+/** A full Chromium otherwise starts pages of its own for each window, which cost more than the page under test. */
+export const chromiumArgs = [
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI,SpareRendererForSitePerProcess',
+];
+
 /** Installs a browser if there is none: Debian's for root, Playwright's for everyone else. */
 export async function installChromium() {
   if (findChromium()) return;
