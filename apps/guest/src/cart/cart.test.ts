@@ -101,6 +101,20 @@ test('a refusal names the line and keeps the cart, which can be mended and sent'
   expect(await pending()).toMatchObject([{ lines: [{ name: 'Çay' }] }]);
 });
 
+test('an order put back twice is in the cart once, even after a new price was accepted', async () => {
+  const { open, line } = await phone();
+  const cart = open();
+  cart.add(line('Adana', 2), line('Çay'));
+  await cart.send();
+  const [{ clientId }] = cart.snapshot().sent;
+  cart.add(line('Ayran'));
+
+  cart.putBack(clientId);
+  cart.replace(line('Çay'), { ...line('Çay'), unitPrice: 25_00 });
+  cart.putBack(clientId);
+  expect(cart.snapshot().lines.map(({ name, qty }) => `${qty} ${name}`)).toEqual(['1 Ayran', '2 Adana', '1 Çay']);
+});
+
 test("a cart turned away by the table's cap can be edited, and sent when there is room", async () => {
   const { r, open, line, pending } = await phone();
   for (let placed = 0; placed < GUEST_LIMITS.pendingOrders; placed++) await r.guestOrder('T2', 'Su');

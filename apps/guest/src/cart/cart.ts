@@ -31,6 +31,11 @@ interface Options {
   newId(): string;
 }
 
+/** Whatever its price has become since. */
+function isSameDish(one: ChosenLine, other: ChosenLine): boolean {
+  return lineKey({ ...one, unitPrice: other.unitPrice }) === lineKey(other);
+}
+
 /** One table's cart in this browser. Every change starts from the shelf, which other tabs write to as well. */
 export class Cart {
   private readonly options: Options;
@@ -59,6 +64,12 @@ export class Cart {
 
   add(...added: readonly ChosenLine[]): void {
     this.change((lines) => [...lines, ...added]);
+  }
+
+  /** The lines of an order that was sent, except those in the cart already: asking twice doubles nothing. */
+  putBack(clientId: string): void {
+    const sent = this.read(SENT_KEY).find((draft) => draft.clientId === clientId)?.lines ?? [];
+    this.change((lines) => [...lines, ...sent.filter((line) => !lines.some((kept) => isSameDish(kept, line)))]);
   }
 
   /** A quantity of 0 removes the line. */

@@ -1,7 +1,7 @@
 import type { GuestProgress } from '@garson/contract';
 import { ReceiptText } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { useCartState, useOnline, useTable } from '../data/table';
+import { useOnline, useTable } from '../data/table';
 import { text } from '../text/guest';
 import { Button } from '../ui/Button';
 import { Empty } from '../ui/Empty';
@@ -18,11 +18,10 @@ interface Props {
 
 export function OrdersSheet({ progress, onPutBack, onClose }: Props): ReactElement {
   const { cart } = useTable();
-  const { sent } = useCartState();
   const online = useOnline();
 
   const putBack = (clientId: string): void => {
-    cart.add(...(sent.find((order) => order.clientId === clientId)?.lines ?? []));
+    cart.putBack(clientId);
     onPutBack();
   };
 
