@@ -1,5 +1,6 @@
 import type { GuestMenu } from '@garson/contract';
 import { type ChosenLine, chooseLine, detailOf, formatAmount, optionIdsOf, totalOf } from '@garson/domain';
+import { Pencil } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTable } from '../data/table';
 import { text } from '../text/guest';
@@ -23,8 +24,14 @@ export function CartRow({ menu, line, onEdit }: Props): ReactElement {
 
   return (
     <li className={styles.line}>
-      <button type="button" className={styles.words} title={text.cart.edit} disabled={!item} onClick={onEdit}>
-        <strong>{line.name}</strong> <small>{detailOf(line)}</small> {formatAmount(totalOf([line]))}
+      <button type="button" className={styles.words} disabled={!item} onClick={onEdit}>
+        <strong>{line.name}</strong> <small>{detailOf(line)}</small> {formatAmount(totalOf([line]))}{' '}
+        {!problem && (
+          <span className={styles.edit}>
+            <Pencil size={14} />
+            {detailOf(line) ? text.cart.edit : text.cart.addNote}
+          </span>
+        )}
       </button>
       <Stepper label={line.name} value={line.qty} min={0} onChange={setQty} />
       {problem && (

@@ -27,6 +27,20 @@
   font-size: var(--caption);
 }
 
+.edit {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  margin-top: 4px;
+  color: var(--spice);
+  font-size: var(--caption);
+  font-weight: 600;
+}
+
+.words:disabled .edit {
+  color: var(--pencil);
+}
+
 .problem {
   display: flex;
   flex-wrap: wrap;

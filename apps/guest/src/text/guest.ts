@@ -78,6 +78,7 @@ export const text = {
     empty: 'Sepetiniz boş',
     emptyDetail: 'Menüden ürün ekleyin.',
     edit: 'Düzenle',
+    addNote: 'Not ekle',
     remove: 'Sepetten çıkar',
     acceptPrice: 'Yeni fiyatı kabul et',
     chooseAgain: 'Yeniden seç',
