@@ -1,5 +1,5 @@
 import type { GuestItem, GuestMenu } from '@garson/contract';
-import { type ChosenLine, chooseLine, formatAmount, LIMITS, optionIdsOf, totalOf } from '@garson/domain';
+import { type ChosenLine, choiceProblem, chooseLine, formatAmount, LIMITS, optionIdsOf, totalOf } from '@garson/domain';
 import { type ReactElement, useState } from 'react';
 import { lineProblem } from '../cart/line-problem';
 import { useCartState, useTable } from '../data/table';
@@ -36,6 +36,8 @@ export function ItemSheet({ menu, item, line, onClose }: Props): ReactElement {
 
   const save = (): void => {
     setTried(true);
+    const unmet = item.optionGroups.find((group) => choiceProblem(group, optionIds));
+    if (unmet) document.getElementById(unmet.id)?.scrollIntoView();
     if (problem) return;
     if (line) cart.replace(line, chosen);
     else cart.add(chosen);

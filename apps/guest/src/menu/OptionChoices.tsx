@@ -10,11 +10,12 @@ interface Props {
   onChange: (chosen: string[]) => void;
 }
 
+/** It has the group's id, so that its sheet can scroll to it. */
 export function OptionChoices({ group, chosen, onChange }: Props): ReactElement {
   const { min, max, options } = group;
   const full = max > 1 && options.filter(({ id }) => chosen.includes(id)).length >= max;
   return (
-    <fieldset className={styles.group}>
+    <fieldset id={group.id} className={styles.group}>
       <legend>
         <strong>{group.name}</strong> <span>{text.item.rule(min, max)}</span>
       </legend>
