@@ -165,6 +165,10 @@ test('the menu is searchable, honest about what is not entered, and asks nothing
   await expect(phone.button('Ekle: Rakı')).toBeHidden();
   expect(await faultsOn(page)).toEqual([]);
 
+  const lastCategory = page.getByRole('navigation').getByRole('button').last();
+  await lastCategory.click();
+  await expect(lastCategory).toHaveAttribute('aria-current', 'true');
+
   await phone.button('Menüde ara').click();
   await page.getByRole('searchbox').fill('cig kofte');
   await expect(page.getByRole('listitem')).toHaveText([/^Çiğ köfte/]);
