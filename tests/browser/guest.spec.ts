@@ -192,8 +192,9 @@ test("the panel prints cards and prices, pauses orders, and renews a table's cod
   await expect(codes).toHaveCount(6);
   await expect(page.getByText('Bu kodlar misafirin telefonunda açılmaz')).toBeVisible();
 
+  await phone.page.getByText('Fiyatlara KDV dahildir').scrollIntoViewIfNeeded();
   await panel.button('Siparişleri durdur').click();
-  await expect(phone.page.getByText('Şu anda QR ile sipariş alınmıyor')).toBeVisible();
+  await expect(phone.page.getByText('Şu anda QR ile sipariş alınmıyor')).toBeInViewport();
   await expect(phone.item('Adana')).toBeVisible();
   await expect(phone.button('Ekle: Adana')).toBeHidden();
   await panel.button('Siparişleri aç').click();

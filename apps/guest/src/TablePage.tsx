@@ -56,13 +56,13 @@ export function TablePage({ menu }: { menu: GuestMenu }): ReactElement {
       </header>
       <main className={styles.column}>
         <Calls open={progress?.openRequests ?? []} />
-        {!menu.qrOrdering && <Notice tone="waiting">{text.page.paused}</Notice>}
         <Menu menu={menu} onOpen={openItem} onAdd={addOne} />
         <p className={styles.legal}>{text.page.legal}</p>
       </main>
       <footer className={styles.bar}>
         <div className={styles.column}>
           {!online && <Notice tone="waiting">{text.page.offline}</Notice>}
+          {!menu.qrOrdering && <Notice tone="waiting">{text.page.paused}</Notice>}
           {latest?.movedTo && <Notice tone="waiting">{text.page.movedTo(latest.movedTo)}</Notice>}
           {latest && <LatestOrder order={latest} onOpen={() => setSheet({ name: 'orders' })} />}
           {lines.length > 0 && (
