@@ -2,7 +2,7 @@ import { can } from '@garson/domain';
 import { ActionIcon, Alert, Drawer, NativeSelect, Stack, Text } from '@mantine/core';
 import { useDisclosure, useDocumentTitle } from '@mantine/hooks';
 import { Menu, WifiOff } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Redirect, Route, useLocation } from 'wouter';
 import { useOnline } from '../data/api';
 import { SetupReminder } from '../guide/SetupReminder';
@@ -22,6 +22,7 @@ export function Shell(): ReactElement {
   const pages = PAGES.filter(({ permission = 'manage' }) => can(user.role, permission));
   const current = pages.find((page) => `${path}/`.startsWith(`${page.path}/`));
   useDocumentTitle(`${current?.title ?? business.name} · ${text.product}`);
+  useEffect(() => void scrollTo(0, 0), [path]);
   const navigation = <Navigation pages={pages} current={current} onChosen={drawer.close} />;
 
   return (
