@@ -37,6 +37,11 @@ body {
   overflow-wrap: anywhere;
 }
 
+:root .mantine-Notifications-root[data-position="bottom-right"] {
+  /* Clear of the buttons at the foot of a dialog, the guide and the settings. */
+  bottom: 88px;
+}
+
 @media print {
   body {
     background: none;
