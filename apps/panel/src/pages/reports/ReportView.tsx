@@ -6,6 +6,7 @@ import { reportsText as text } from '../../text/reports';
 import { OrderFigures, SalesFigures } from './Figures';
 import { RankedBars } from './RankedBars';
 import { OpenBillsTable, ShiftsTable, VatTable } from './ReportTables';
+import classes from './reports.module.css';
 import { TimeChart } from './TimeChart';
 
 const DAYS_IN_YEAR = 366;
@@ -44,7 +45,7 @@ export function ReportView({ report, utcOffsetMinutes }: { report: Report; utcOf
         points={byHour.map(({ hour, net }) => ({ label: `${String(hour).padStart(2, '0')}:00`, net }))}
       />
       <SimpleGrid cols={{ base: 1, md: 2 }} spacing={24}>
-        <Stack gap={24}>
+        <Stack gap={24} className={classes.column}>
           <RankedBars
             title={text.byItem}
             bars={byItem.map(({ name, qty, complimentaryQty, gross }) => ({

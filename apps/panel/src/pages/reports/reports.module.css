@@ -1,0 +1,3 @@
+.column:empty {
+  display: none;
+}
