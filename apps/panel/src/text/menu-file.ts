@@ -20,6 +20,8 @@ export const menuFileText = {
     `${added} yeni ürün, ${changed} değişen, ${unchanged} aynı kalan`,
   nothingToDo: 'Menünüz bu dosyayla zaten aynı.',
   keptNote: 'Dosyada olmayan ürünler menüde kalır.',
+  alcoholNote:
+    'Yeni ürünlerde alkollü içecek varsa, aktardıktan sonra Menü sayfasında “Alkol içerir” diye işaretleyin. İşaretlenmeyen içki QR menüden sipariş edilebilir ve KDV’si yanlış hesaplanabilir.',
   newCategories: 'Yeni kategoriler',
   newStations: 'Yeni istasyonlar',
   ignoredColumns: 'Kullanılmayan sütunlar',

@@ -54,6 +54,7 @@ export function ImportPreview({
     );
   }
 
+  const omitsAlcohol = additions.length > 0 && preview.plan?.added.every(({ alcohol }) => alcohol === undefined);
   return (
     <Stack ref={reveal} className={classes.revealed}>
       <Stack gap={4} role="status">
@@ -66,6 +67,7 @@ export function ImportPreview({
             <b>{text[list]}:</b> {preview[list].join(', ')}
           </Text>
         ))}
+        {omitsAlcohol && <Text c="dimmed">{text.alcoholNote}</Text>}
       </Stack>
       {children}
       <Ledger
