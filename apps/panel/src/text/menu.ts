@@ -37,6 +37,7 @@ export const menuText = {
   category: {
     actions: 'Kategori işlemleri',
     name: 'Kategori adı',
+    added: (name: string): string => `${name} menünün sonuna eklendi.`,
     rename: 'Adını değiştir',
     remove: 'Kategoriyi kaldır',
     removeWarning: (name: string, count: number): string =>

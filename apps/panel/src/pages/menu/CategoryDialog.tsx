@@ -1,6 +1,7 @@
 import { LIMITS } from '@garson/domain';
 import { TextInput } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
+import { notifications } from '@mantine/notifications';
 import type { ReactElement } from 'react';
 import { useCommand } from '../../data/useCommand';
 import { useSession } from '../../session/useSession';
@@ -22,8 +23,12 @@ export function CategoryDialog({ category, onClose }: Props): ReactElement {
   });
 
   function save({ name }: { name: string }): void {
+    const onAdded = (): void => {
+      notifications.show({ color: 'green', message: text.category.added(name) });
+      onClose();
+    };
     if (category) update.mutate({ categoryId: category.id, name }, { onSuccess: onClose });
-    else create.mutate({ branchId, name }, { onSuccess: onClose });
+    else create.mutate({ branchId, name }, { onSuccess: onAdded });
   }
 
   return (
