@@ -8,7 +8,7 @@ import { Button, useToast } from '../ui';
 import { lineProblem } from './againstMenu';
 import { type Cart, choicesOf, heldCourses } from './cart';
 import { PartyLeftSheet } from './PartyLeftSheet';
-import { addressOf, type Place, type Spot } from './place';
+import { addressOf, type Place, placeAfterOrder, type Spot } from './place';
 import { useCart, useCartHandle } from './useCart';
 
 function whyNotSend({ lines }: Cart, menu: Menu | undefined): string | null {
@@ -52,7 +52,7 @@ export function SendButton({ spot, menu, onSaved, onKept }: Props): ReactElement
       guestCount: sent.guestCount,
     };
     const saved = await enqueue({ payload, tableLabel: to.label, cart: sent }, handle.key);
-    return saved ? onSaved?.(to.place) : keep(orderText.cart.notSaved);
+    return saved ? onSaved?.(placeAfterOrder(to)) : keep(orderText.cart.notSaved);
   };
 
   const filled = cart !== undefined && cart.lines.length > 0;

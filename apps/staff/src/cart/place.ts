@@ -37,6 +37,11 @@ export function takeawaySpots(floor: Floor): Spot[] {
   });
 }
 
+/** Several takeaways can share a name. */
+export function takeawaysAt(floor: Floor, place: Place): Spot[] {
+  return takeawaySpots(floor).filter((spot) => placeKey(spot.place) === placeKey(place));
+}
+
 /** A takeaway that the server does not know of. */
 export function newTakeawaySpot(takeawayName: string): Spot {
   return { place: { takeawayName }, label: takeawayLabel(takeawayName), table: null, visit: null, openBillIds: [] };
@@ -52,8 +57,18 @@ export function findSpot(floor: Floor, place: Place): Spot | null {
     const table = floor.areas.flatMap((area) => area.tables).find(({ id }) => id === place.tableId);
     return table ? tableSpot(table) : null;
   }
-  const named = takeawaySpots(floor).filter((spot) => placeKey(spot.place) === placeKey(place));
-  return named.find(({ visit }) => visit?.id === place.visitId) ?? named[0] ?? newTakeawaySpot(place.takeawayName);
+  const named = takeawaysAt(floor, place);
+  return (
+    named.find(({ visit }) => visit?.id === place.visitId) ??
+    named.find(({ openBillIds }) => openBillIds.length > 0) ??
+    named[0] ??
+    newTakeawaySpot(place.takeawayName)
+  );
+}
+
+/** An order for a takeaway that has paid opens another under the same name, and shows there. */
+export function placeAfterOrder({ place, openBillIds }: Spot): Place {
+  return 'visitId' in place && openBillIds.length === 0 ? { takeawayName: place.takeawayName } : place;
 }
 
 /** Names the party that the waiter sees, so that a late order can never land on the next one's bill. */

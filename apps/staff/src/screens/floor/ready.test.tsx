@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { send } from '../../testing/orders';
 import { press, renderApp } from '../../testing/renderApp';
 
 test('a waiter is told of food for a table that paid first, and marks it served there', async () => {
@@ -14,4 +15,20 @@ test('a waiter is told of food for a table that paid first, and marks it served 
   await press('Servis edildi');
   await press('Geri');
   expect(await screen.findByRole('button', { name: 'T1, Boş' })).toBeTruthy();
+});
+
+test('what a takeaway adds after paying is shown as due, with the paid part one tap away', async () => {
+  await renderApp('kasiyer', {
+    async before(r) {
+      const order = { branchId: r.branchId, takeawayName: 'Veli', lines: r.lines('Adana') };
+      const { billId } = await r.kasiyer.call('orders.create', order);
+      const { bill } = await r.kasiyer.call('bills.pay', { billId, method: 'card', amount: r.item('Adana').price });
+      await r.mutfak.call('kds.setStatus', { lineIds: [bill.lines[0].id], status: 'ready' });
+    },
+  });
+  await press(/^Gel-al: Veli, Ödendi/);
+  await send('Ayran');
+  await screen.findByText(/^Ödenmedi · \d+ dk/);
+  await press('Aç');
+  await screen.findByText(/^Ödenmedi · ₺/);
 });

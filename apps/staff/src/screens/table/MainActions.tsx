@@ -1,6 +1,6 @@
 import type { Menu } from '@garson/contract';
 import { type ReactElement, useEffect, useState } from 'react';
-import { type Place, placeKey, type Spot } from '../../cart/place';
+import type { Place, Spot } from '../../cart/place';
 import { SendButton } from '../../cart/SendButton';
 import { type CartHandle, useCartFilled } from '../../cart/useCart';
 import { useOnline } from '../../data/useOnline';
@@ -40,7 +40,7 @@ export function MainActions({ spot, handle, menu, onPay }: Props): ReactElement 
   // A takeaway has no bill to request.
   const settles = spot.openBillIds.length > 0 && (till || spot.table !== null);
   const follow = (to: Place): void => {
-    if (placeKey(to) !== placeKey(spot.place)) stack.replaceParams(to);
+    if (to !== spot.place) stack.replaceParams(to);
   };
   return (
     <Stack row gap="sm">

@@ -16,6 +16,7 @@ import { tableText } from '../../text/table';
 import { EmptyState, ErrorState, LoadingState, Section, space } from '../../ui';
 import { useFloor } from '../floor/useFloor';
 import type { Picker } from '../order-entry/usePicker';
+import { Namesakes } from './Namesakes';
 import { NoOrders } from './NoOrders';
 import { PaidPartyCalls } from './PaidPartyCalls';
 import { QueuedOrderCard } from './QueuedOrderCard';
@@ -73,6 +74,7 @@ export function Pad({ spot, visit, menu, picker, onRepeat, onLine, onGuests }: P
       {queued.map((order) => (
         <QueuedOrderCard key={order.clientId} order={order} place={spot.place} />
       ))}
+      {floor && !spot.table && <Namesakes floor={floor} spot={spot} />}
       {spot.table && <TableGuestCalls tableId={spot.table.id} />}
       {spot.visit && <UnprintedTickets visitId={spot.visit.id} />}
       {visit.data && <ServiceCalls visit={visit.data} />}
