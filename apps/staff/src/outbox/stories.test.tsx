@@ -25,6 +25,15 @@ test('check 4: an offline order arrives once, through two quick reconnects', asy
   await screen.findByText('Mutfağa iletilmedi');
   await press('Geri');
   await screen.findByText(/1 sipariş sırada · son güncelleme 20:00/);
+  await press('Yeni gel-al');
+  await type('Müşterinin adı', 'Veli');
+  await press('Siparişe geç');
+  await send('Su');
+  await press('Geri');
+  await press('Yeni gel-al');
+  await type('Müşterinin adı', 'veli');
+  await press('Siparişe geç');
+  await screen.findByText(/^Bu adla açık bir gel-al var/);
 
   await app.goOnline();
   await app.goOffline();

@@ -1,6 +1,6 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { type ReactElement, useCallback, useState } from 'react';
-import { type Place, takeawaySpots } from '../../cart/place';
+import type { Place } from '../../cart/place';
 import { useStack } from '../../navigation/useStack';
 import { UnprintedTickets } from '../../printing/UnprintedTickets';
 import { SwitchUserButton } from '../../session/SwitchUserButton';
@@ -48,7 +48,7 @@ export function FloorScreen(): ReactElement {
       {!floor && (error ? <ErrorState message={error.message} onRetry={refetch} /> : <LoadingState />)}
       {floor && naming && (
         <TakeawaySheet
-          waiting={takeawaySpots(floor)}
+          floor={floor}
           onClose={() => setNaming(false)}
           onOpen={(place) => {
             setNaming(false);

@@ -4,24 +4,22 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import type { Place } from '../../cart/place';
-import { useDraftPlaces } from '../../cart/useCart';
-import { useOutbox } from '../../outbox/useOutbox';
 import { useSession } from '../../session/useSession';
 import { commonText } from '../../text/common';
 import { floorText } from '../../text/floor';
 import { Button, Chip, ChipBar, EmptyState, IconButton, makeStyles, SearchField, Stack, space } from '../../ui';
 import { FloorGrid } from './FloorGrid';
 import { ALL, BY_STATE, byGroup, byName, byWaiter, filtered, isLarge } from './filters';
-import { groupsOf, unsentByPlace } from './slips';
+import { groupsOf } from './slips';
+import { useUnsent } from './useUnsent';
 
 /** The floor's tiles, under the bar that narrows them down. */
 export function Tables({ floor, onOpen }: { floor: Floor; onOpen: (place: Place) => void }): ReactElement {
   const styles = useStyles();
-  const { user, branch } = useSession();
+  const { user } = useSession();
   const [chosenId, setChosenId] = useState(ALL.id);
   const [search, setSearch] = useState<string>();
-  const orders = useOutbox().orders.filter(({ branchId }) => branchId === branch.id);
-  const unsent = unsentByPlace(floor, useDraftPlaces(), orders);
+  const unsent = useUnsent(floor);
   const groups = groupsOf(floor, unsent);
   const open = useCallback(
     (place: Place) => {

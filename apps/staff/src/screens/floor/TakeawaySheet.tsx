@@ -1,22 +1,30 @@
+import type { Floor } from '@garson/contract';
 import { foldText, LIMITS, takeawayLabel } from '@garson/domain';
 import { type ReactElement, useState } from 'react';
-import type { Place, Spot } from '../../cart/place';
+import { type Place, placeKey, type Spot } from '../../cart/place';
 import { floorText } from '../../text/floor';
 import { Badge, Button, Field, Row, Section, Sheet, Stack } from '../../ui';
-import { nameOf, stateWordOf } from './slips';
+import { nameOf, stateWordOf, takeawaysOf } from './slips';
+import { useUnsent } from './useUnsent';
 
 const text = floorText.takeaway;
 
 interface Props {
-  /** Those that are not yet both paid and handed over. */
-  waiting: readonly Spot[];
+  floor: Floor;
   onOpen: (place: Place) => void;
   onClose: () => void;
 }
 
-export function TakeawaySheet({ waiting, onOpen, onClose }: Props): ReactElement {
+export function TakeawaySheet({ floor, onOpen, onClose }: Props): ReactElement {
+  const unsent = useUnsent(floor);
+  const waiting = takeawaysOf(floor, unsent);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
+
+  const stateOf = (spot: Spot): string => {
+    const here = unsent.get(placeKey(spot.place));
+    return here ? floorText.unsent[here.unsent] : stateWordOf(spot);
+  };
 
   const start = (): void => {
     const name = typed.normalize('NFC').replace(/\s+/g, ' ').trim();
@@ -50,10 +58,10 @@ export function TakeawaySheet({ waiting, onOpen, onClose }: Props): ReactElement
         <Section title={text.waiting}>
           {waiting.map((spot) => (
             <Row
-              key={spot.visit?.id}
+              key={spot.visit?.id ?? spot.label}
               chevron
               title={nameOf(spot)}
-              subtitle={stateWordOf(spot)}
+              subtitle={stateOf(spot)}
               trailing={
                 spot.visit?.readyCount ? <Badge tone="ready" label={floorText.ready(spot.visit.readyCount)} /> : null
               }

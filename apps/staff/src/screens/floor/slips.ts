@@ -35,17 +35,22 @@ export function unsentByPlace(floor: Floor, drafts: readonly Place[], orders: re
   return new Map(rising.flatMap(([unsent, places]) => places.map((place) => [placeKey(place), { place, unsent }])));
 }
 
-/** The areas, then the takeaways: those on the server, and those that only this device knows of yet. */
-export function groupsOf(floor: Floor, unsent: UnsentByPlace): SlipGroup[] {
+/** Those on the server, then those that only this device knows of yet. */
+export function takeawaysOf(floor: Floor, unsent: UnsentByPlace): Spot[] {
   const known = takeawaySpots(floor);
   const local = [...unsent].flatMap(([key, { place }]) =>
     'takeawayName' in place && !known.some((spot) => placeKey(spot.place) === key)
       ? [newTakeawaySpot(place.takeawayName)]
       : [],
   );
+  return [...known, ...local];
+}
+
+/** The areas, then the takeaways. */
+export function groupsOf(floor: Floor, unsent: UnsentByPlace): SlipGroup[] {
   return [
     ...floor.areas.map(({ id, name, tables }) => ({ id, name, spots: tables.map(tableSpot) })),
-    { id: 'takeaway', name: floorText.takeaway.title, spots: [...known, ...local] },
+    { id: 'takeaway', name: floorText.takeaway.title, spots: takeawaysOf(floor, unsent) },
   ].filter(({ spots }) => spots.length > 0);
 }
 
