@@ -53,6 +53,7 @@ export const tableText = {
   held: (course: number): string => `${course}. servis bekletiliyor`,
   fired: (course: number): string => `${course}. servise marş verildi`,
   handedOver: 'Teslim edildi',
+  left: (label: string): string => `${label} teslim edildi`,
   namesake: { title: 'Bu adla bir gel-al daha var', open: 'Aç' },
   more: 'Masa işlemleri',
   sendCartFirst: 'Önce sepetteki ürünleri gönderin ya da silin.',

@@ -31,4 +31,6 @@ test('what a takeaway adds after paying is shown as due, with the paid part one 
   await screen.findByText(/^Ödenmedi · \d+ dk/);
   await press('Aç');
   await screen.findByText(/^Ödenmedi · ₺/);
+  await press('Teslim edildi');
+  await screen.findByRole('button', { name: /^Gel-al: Veli, Ödenmedi/ });
 });

@@ -5,6 +5,7 @@ import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import type { ReactElement } from 'react';
 import { coursesOf } from '../../cart/cart';
 import { useOnline } from '../../data/useOnline';
+import { useStack } from '../../navigation/useStack';
 import { floorText } from '../../text/floor';
 import { tableText } from '../../text/table';
 import { Banner, useToast } from '../../ui';
@@ -20,13 +21,22 @@ export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
   const serve = useTableCommand('orders.markServed');
   const fire = useTableCommand('orders.fire');
   const toast = useToast();
+  const stack = useStack();
   const lines = unvoidedLines(visit);
   const ready = lines.filter(awaitsServing);
   const held = lines.filter((line) => line.held);
 
   // Named one by one, so that a dish readied a moment ago is not marked unseen.
-  const markServed = (): void =>
-    void serve.run({ visitId: visit.id, orderLineIds: [...new Set(ready.map((line) => line.orderLineId))] });
+  const markServed = async (): Promise<void> => {
+    const done = await serve.run({
+      visitId: visit.id,
+      orderLineIds: [...new Set(ready.map((line) => line.orderLineId))],
+    });
+    const leaves = !visit.tableId && !visit.open && lines.every((line) => line.served || awaitsServing(line));
+    if (!done || !leaves) return;
+    stack.popTo('Tabs');
+    toast({ message: tableText.left(visit.label) });
+  };
 
   const fireCourse = async (course: number): Promise<void> => {
     if (await fire.run({ visitId: visit.id, course })) toast({ message: tableText.fired(course) });
@@ -43,7 +53,7 @@ export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
           action={{
             label: visit.tableId ? tableText.line.served : tableText.handedOver,
             disabled: disabled || serve.pending,
-            onPress: markServed,
+            onPress: () => void markServed(),
           }}
         />
       )}
