@@ -4,6 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useLive } from '../../data/useLive';
 import { useSession } from '../../session/useSession';
+import { dishList } from '../../text/dishes';
 import { kitchenText } from '../../text/kitchen';
 import { NotLoaded } from '../../till/NotLoaded';
 import { EmptyState, makeStyles, Sheet, Stack, space, Tap, Text } from '../../ui';
@@ -44,7 +45,7 @@ export function RecallSheet({ stationId, named, onRecall, onClose }: Props): Rea
             </Text>
           </Stack>
           <Text variant="kitchen" numberOfLines={2}>
-            {ticket.lines.map(({ qty, name }) => `${qty}\u00a0${name}`).join(', ')}
+            {dishList(ticket.lines)}
           </Text>
         </Tap>
       ))}

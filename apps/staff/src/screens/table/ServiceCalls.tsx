@@ -6,14 +6,12 @@ import type { ReactElement } from 'react';
 import { coursesOf } from '../../cart/cart';
 import { useOnline } from '../../data/useOnline';
 import { useStack } from '../../navigation/useStack';
+import { dishList } from '../../text/dishes';
 import { floorText } from '../../text/floor';
 import { tableText } from '../../text/table';
 import { Banner, useToast } from '../../ui';
 import { awaitsServing, unvoidedLines } from './lineState';
 import { useTableCommand } from './useTableCommand';
-
-const listOf = (lines: readonly { qty: number; name: string }[]): string =>
-  lines.map(({ qty, name }) => `${qty} ${name}`).join(', ');
 
 /** What the party is waiting for its waiter to do: carry ready food, or fire a held course. */
 export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
@@ -49,7 +47,7 @@ export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
           tone="ready"
           icon={ConciergeBell}
           title={floorText.ready(unitsOf(ready))}
-          detail={listOf(ready)}
+          detail={dishList(ready)}
           action={{
             label: visit.tableId ? tableText.line.served : tableText.handedOver,
             disabled: disabled || serve.pending,
@@ -63,7 +61,7 @@ export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
           tone="waiting"
           icon={CirclePause}
           title={tableText.held(course)}
-          detail={listOf(held.filter((line) => line.course === course))}
+          detail={dishList(held.filter((line) => line.course === course))}
           action={{
             label: tableText.fire,
             accessibilityLabel: tableText.fireCourse(course),
