@@ -83,6 +83,9 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colors.ink,
+    // The kitchen's screens are dark on a light device too.
+    borderWidth: 1,
+    borderColor: colors.paper,
     borderRadius: radius.corner,
   },
   untouchable: { pointerEvents: 'none' },
