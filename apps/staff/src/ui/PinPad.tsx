@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Field } from './Field';
 import { KeyGrid } from './KeyGrid';
@@ -17,6 +17,10 @@ interface Props {
 /** A hidden PIN over large keys. The field is a real one with no soft keyboard, so a hardware one types into it. */
 export function PinPad({ label, value, onChange, onSubmit, error }: Props): ReactElement {
   const input = useRef<TextInput>(null);
+  // A wrong PIN empties the field while the focus is on the button that sent it.
+  useEffect(() => {
+    if (value === '') input.current?.focus();
+  }, [value]);
   return (
     <Stack gap="sm">
       <Field
