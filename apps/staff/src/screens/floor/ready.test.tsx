@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { send } from '../../testing/orders';
 import { press, renderApp } from '../../testing/renderApp';
 
@@ -33,4 +33,23 @@ test('what a takeaway adds after paying is shown as due, with the paid part one 
   await screen.findByText(/^Ödenmedi · ₺/);
   await press('Teslim edildi');
   await screen.findByRole('button', { name: /^Gel-al: Veli, Ödenmedi/ });
+});
+
+test('a double tap on Marş does not fire the next course too', async () => {
+  await renderApp('garson', {
+    before: (r) =>
+      r.garson.call('orders.create', {
+        tableId: r.table('T1').id,
+        heldCourses: [2, 3],
+        lines: r.lines({ item: 'Adana', course: 2 }, { item: 'Künefe', course: 3 }),
+      }),
+  });
+  const next = () => screen.getByRole('button', { name: 'Marş: 3. servis' });
+  await press(/^T1, /);
+  await press('Marş: 2. servis');
+  await waitFor(() => {
+    expect(screen.queryByText('2. servis bekletiliyor')).toBeNull();
+    expect(next()).toBeDisabled();
+  });
+  await waitFor(() => expect(next()).toBeEnabled());
 });

@@ -5,6 +5,7 @@ import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import type { ReactElement } from 'react';
 import { coursesOf } from '../../cart/cart';
 import { useOnline } from '../../data/useOnline';
+import { useJustMoved } from '../../guests/useJustMoved';
 import { useStack } from '../../navigation/useStack';
 import { dishList } from '../../text/dishes';
 import { floorText } from '../../text/floor';
@@ -23,6 +24,8 @@ export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
   const lines = unvoidedLines(visit);
   const ready = lines.filter(awaitsServing);
   const held = lines.filter((line) => line.held);
+  const courses = coursesOf(held);
+  const justMoved = useJustMoved(courses.length + Math.min(ready.length, 1));
 
   // Named one by one, so that a dish readied a moment ago is not marked unseen.
   const markServed = async (): Promise<void> => {
@@ -55,7 +58,7 @@ export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
           }}
         />
       )}
-      {coursesOf(held).map((course) => (
+      {courses.map((course) => (
         <Banner
           key={course}
           tone="waiting"
@@ -65,7 +68,7 @@ export function ServiceCalls({ visit }: { visit: Visit }): ReactElement {
           action={{
             label: tableText.fire,
             accessibilityLabel: tableText.fireCourse(course),
-            disabled: disabled || fire.pending,
+            disabled: disabled || fire.pending || justMoved,
             onPress: () => void fireCourse(course),
           }}
         />
