@@ -23,9 +23,12 @@ export function afterTap(ticket: Ticket, { lineIds, status }: StatusTap): Ticket
 
 const ageOf = ({ firedAt }: Ticket): number => firedAt ?? Number.MAX_SAFE_INTEGER;
 
-/** The server's cards with the taps laid over them. A tapped card keeps its place even if the server has dropped it. */
+/** The server's cards with the taps laid over them. A tapped card keeps its place, though fired or dropped since. */
 export function boardOf(tickets: readonly Ticket[], taps: readonly StatusTap[]): Ticket[] {
   const board = new Map(tickets.map((ticket) => [ticket.id, ticket]));
-  for (const tap of taps) board.set(tap.ticket.id, afterTap(board.get(tap.ticket.id) ?? tap.ticket, tap));
+  for (const tap of taps) {
+    const { id, firedAt } = tap.ticket;
+    board.set(id, { ...afterTap(board.get(id) ?? tap.ticket, tap), firedAt });
+  }
   return [...board.values()].sort((a, b) => ageOf(a) - ageOf(b) || (a.id < b.id ? -1 : 1));
 }

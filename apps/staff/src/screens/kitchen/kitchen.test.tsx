@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@garson/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { type App, press, renderApp } from '../../testing/renderApp';
 import { ticketHeaders } from '../../ui/tokens';
+import { boardOf } from './board';
 
 async function atGrill(before: (restaurant: Restaurant) => Promise<unknown>) {
   const app = await renderApp('mutfak', { before });
@@ -87,9 +88,15 @@ test('a held course ignores taps on its lines, and is fired by its own button', 
     }),
   );
   expect(screen.getByRole('button', { name: '1× Adana, Yeni' })).toBeDisabled();
+  const { mutfak, branchId } = app.restaurant;
+  const [held] = (await mutfak.call('kds.pass', { branchId })).tickets;
   await press('Beklemeden başla');
   await screen.findByText('0 dk');
   await serverHas(app, ['T1: preparing']);
+
+  // While the tap lingers the card stays as it was, so that a second tap lands on the same button.
+  const { tickets } = await mutfak.call('kds.pass', { branchId });
+  expect(boardOf(tickets, [{ ticket: held, lineIds: [], status: 'preparing' }])).toMatchObject([{ firedAt: null }]);
 });
 
 test('a lost server takes the whole display, with the last cards one tap away', async () => {
