@@ -101,7 +101,10 @@ test('a payment whose reply is lost blocks the next, and is settled once after a
   await page.goto('about:blank');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.goBack();
-  await expect(page.getByRole('dialog', { name: 'Ödeme kaydedildi' })).toContainText('T1 · Kredi kartı ₺50,00');
+  const outcome = page.getByRole('dialog', { name: 'Ödeme kaydedildi' });
+  await expect(outcome).toContainText('T1 · Kredi kartı ₺50,00');
+  await page.reload();
+  await expect(outcome).toBeVisible();
   expect((await restaurant.mudur.call('bills.get', { billId })).payments).toMatchObject([{ amount: 50_00 }]);
 });
 

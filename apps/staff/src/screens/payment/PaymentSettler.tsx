@@ -12,7 +12,7 @@ import { describePayment, useUnsettled } from './unsettled';
 const text = paymentText.unsettled;
 const RETRY_MS = 3_000;
 
-type Outcome = { payment: string } & ({ change: Kurus } | { refusal: string });
+type Outcome = { clientId: string; payment: string } & ({ change: Kurus } | { refusal: string });
 
 /** Sends each payment whose reply was lost again, under its own `clientId`, and tells the cashier how it ended. */
 export function PaymentSettler(): ReactElement | null {
@@ -29,17 +29,15 @@ export function PaymentSettler(): ReactElement | null {
     if (!due || !online || outcome) return undefined;
     let active = true;
     let cancelRetry: (() => void) | undefined;
-    const payment = describePayment(due);
+    const about = { clientId: due.input.clientId, payment: describePayment(due) };
     const end = (settled: Outcome): void => {
-      if (!active) return;
-      setOutcome(settled);
-      void drop(due.input.clientId);
+      if (active) setOutcome(settled);
     };
     const send = (): void =>
       void runOrThrow(due.input).then(
-        ({ change }) => end({ payment, change }),
+        ({ change }) => end({ ...about, change }),
         (failure: unknown) => {
-          if (isFinalRefusal(failure)) end({ payment, refusal: failure.message });
+          if (isFinalRefusal(failure)) end({ ...about, refusal: failure.message });
           else if (active) cancelRetry = clock.after(RETRY_MS, send);
         },
       );
@@ -48,10 +46,14 @@ export function PaymentSettler(): ReactElement | null {
       active = false;
       cancelRetry?.();
     };
-  }, [due, online, outcome, runOrThrow, drop, clock]);
+  }, [due, online, outcome, runOrThrow, clock]);
 
   if (!outcome) return null;
-  const close = (): void => setOutcome(undefined);
+  // The payment is kept until its outcome has been read, so that a reload or a lock cannot hide the change due.
+  const close = (): void => {
+    void drop(outcome.clientId);
+    setOutcome(undefined);
+  };
   if ('change' in outcome) {
     return <ChangeSheet title={text.recorded} subtitle={outcome.payment} change={outcome.change} onClose={close} />;
   }
