@@ -30,7 +30,7 @@ export function businessOf(row: {
 }
 
 function signedOut(): Refusal {
-  return new Refusal('signedOut', 'Oturumunuz kapandı. Yeniden giriş yapın.');
+  return new Refusal('signedOut', 'Devam etmek için yeniden giriş yapın.');
 }
 
 export function inactiveUser(): Refusal {
