@@ -29,6 +29,7 @@ test('check 4: an offline order arrives once, through two quick reconnects', asy
   await type('Müşterinin adı', 'Veli');
   await press('Siparişe geç');
   await send('Su');
+  await send('Çay');
   await press('Geri');
   await press('Yeni gel-al');
   await type('Müşterinin adı', 'veli');
@@ -40,6 +41,10 @@ test('check 4: an offline order arrives once, through two quick reconnects', asy
   await app.goOnline();
   await drained(app);
   expect(await onServer(app)).toEqual(['Ayran by Ali']);
+  const { garson, branchId, item } = app.restaurant;
+  expect((await garson.call('floor.list', { branchId })).takeaways).toMatchObject([
+    { name: 'Gel-al: Veli', visit: { total: item('Su').price + item('Çay').price } },
+  ]);
 });
 
 test('a reply lost after the commit makes one order, though the item has since sold out', async () => {

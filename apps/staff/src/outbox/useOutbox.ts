@@ -27,6 +27,10 @@ const succeeds = (work: Promise<unknown>): Promise<boolean> =>
     () => false,
   );
 
+/** A takeaway has no party to name until its first order has arrived, so the next one names that order. */
+const lastQueuedFor = (orders: readonly StaffOrder[], takeawayName: string): string | undefined =>
+  orders.filter(({ payload, state }) => payload.takeawayName === takeawayName && state !== 'refused').at(-1)?.clientId;
+
 export function useOutbox(): OutboxView {
   const { queue, link, values } = useDevice();
   const session = useSessionState();
@@ -41,8 +45,9 @@ export function useOutbox(): OutboxView {
 
     return {
       async enqueue(order, cartKey) {
-        const { clientId } = order.payload;
-        const payload = { ...order.payload, authorId: id, takenAt: Math.round(link.api.serverNow()) };
+        const { clientId, takeawayName } = order.payload;
+        const follows = takeawayName && lastQueuedFor(outbox.list(), takeawayName);
+        const payload = { ...order.payload, follows, authorId: id, takenAt: Math.round(link.api.serverNow()) };
         const author = { id, name };
         const saved = await succeeds(
           outbox.enqueue({ ...order, clientId, payload, cartKey, author, branchId, claimId }),

@@ -98,6 +98,19 @@ test('a gel-al takes no table, and stays on the floor until it is both paid and 
   expect(await takeaways(r)).toEqual([]);
 });
 
+test('an order that follows a gel-al’s first joins it, unless that has paid or never arrived', async () => {
+  const r = await restaurant();
+  const order = { branchId: r.branchId, takeawayName: 'Ayşe', lines: r.lines('Dürüm') };
+  const follows = crypto.randomUUID();
+  const early = await r.garson.call('orders.create', { ...order, follows });
+  const { billId } = await r.garson.call('orders.create', { ...order, clientId: follows });
+  expect(early.billId).not.toBe(billId);
+
+  expect(await r.garson.call('orders.create', { ...order, follows })).toMatchObject({ billId });
+  await r.kasiyer.call('bills.pay', { billId, method: 'card', amount: 200_00 });
+  expect((await r.garson.call('orders.create', { ...order, follows })).billId).not.toBe(billId);
+});
+
 test('a gel-al customer who stays takes the order to a table', async () => {
   const r = await restaurant();
   const order = { branchId: r.branchId, takeawayName: 'Ayşe', lines: r.lines('Dürüm') };

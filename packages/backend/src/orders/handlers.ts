@@ -1,22 +1,43 @@
 import type { ParsedInput } from '@garson/contract';
-import { Refusal, takeawayLabel } from '@garson/domain';
+import { addDays, Refusal, takeawayLabel } from '@garson/domain';
 import type { BranchWriting, Handlers } from '../core/context';
 import { found } from '../core/not-found';
 import { insertRows } from '../db/insert-rows';
 import { authorOf } from '../session/author';
-import { followOpenVisit, followVisit, loadTable, resumeParty, type Seat, seatAt, seatNewParty } from '../visits/visit';
+import {
+  followOpenVisit,
+  followVisit,
+  loadTable,
+  resumeParty,
+  type Seat,
+  seatAt,
+  seatNewParty,
+  type Visit,
+} from '../visits/visit';
 import { priceLines, sendLines } from './lines';
+
+/** The party that a recent order went to, unless it has paid. */
+async function openPartyOf(context: BranchWriting, clientId: string): Promise<Visit | undefined> {
+  const line = await context.db
+    .selectFrom('orders')
+    .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
+    .select('orderLines.visitId')
+    .where('orders.branchId', '=', context.branch.id)
+    .where('orders.businessDate', 'in', [addDays(context.today, -1), context.today])
+    .where('orders.clientId', '=', clientId)
+    .executeTakeFirst();
+  const visit = line?.visitId ? await followVisit(context, line.visitId) : undefined;
+  return visit?.closedAt === null ? visit : undefined;
+}
 
 /** Finds the party that the waiter meant. An order that was long on its way must never reach the next one. */
 async function seatFor(
   context: BranchWriting,
-  { tableId, visitId, seenTurn, takeawayName, guestCount }: ParsedInput<'orders.create'>,
+  { tableId, visitId, seenTurn, takeawayName, follows, guestCount }: ParsedInput<'orders.create'>,
   waiterId: string,
 ): Promise<Seat & { tableId: string | null }> {
-  if (visitId) {
-    const visit = await followOpenVisit(context, visitId);
-    return { ...(await resumeParty(context, visit.id, guestCount)), tableId: visit.tableId };
-  }
+  const visit = visitId ? await followOpenVisit(context, visitId) : follows && (await openPartyOf(context, follows));
+  if (visit) return { ...(await resumeParty(context, visit.id, guestCount)), tableId: visit.tableId };
   if (tableId) {
     const table = await loadTable(context, tableId);
     if (seenTurn !== undefined && seenTurn < table.turn) {

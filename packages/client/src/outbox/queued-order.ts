@@ -38,9 +38,7 @@ export function byPosition(a: QueuedOrder, b: QueuedOrder): number {
 /** Whether an unsettled order keeps a later one back. One person's lack of permission holds up nobody else. */
 export function holdsUp(earlier: QueuedOrder, later: QueuedOrder): boolean {
   if (earlier.state === 'blocked' && earlier.author.id !== later.author.id) return false;
-  const { tableId, visitId } = earlier.payload;
-  return (
-    (tableId !== undefined && tableId === later.payload.tableId) ||
-    (visitId !== undefined && visitId === later.payload.visitId)
+  return (['tableId', 'visitId', 'takeawayName'] as const).some(
+    (field) => earlier.payload[field] !== undefined && earlier.payload[field] === later.payload[field],
   );
 }

@@ -1,7 +1,7 @@
 import { LIMITS, ORDER_STATUSES } from '@garson/domain';
 import { z } from 'zod';
 import { command } from '../define';
-import { amount, course, id, lineIds, name, note, nothing, qty, time } from '../fields';
+import { amount, clientId, course, id, lineIds, name, note, nothing, qty, time } from '../fields';
 
 const orderLine = z.object({
   itemId: id,
@@ -35,6 +35,8 @@ export const orders = {
         /** With `branchId`, and in place of a table, opens a takeaway. */
         takeawayName: name.optional(),
         branchId: id.optional(),
+        /** The `clientId` of an earlier order for that takeaway, sent before its party was known. This one joins it. */
+        follows: clientId.optional(),
         lines: orderLines,
         /** Courses that wait for Marş. Left out, the branch's setting decides. */
         heldCourses: z.array(course).max(LIMITS.courses).optional(),
