@@ -1,13 +1,12 @@
-import { lazy, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Route, Router, Switch } from 'wouter';
 import { ServerProvider } from './data/ServerProvider';
 import { Entrance } from './guide/Entrance';
+import { Guide } from './guide/Guide';
 import { SessionProvider } from './session/SessionProvider';
 import { useToken } from './session/useToken';
 import { PageBoundary } from './shell/PageBoundary';
 import { Shell } from './shell/Shell';
-
-const Guide = lazy(async () => ({ default: (await import('./guide/Guide')).Guide }));
 
 export function Panel(): ReactElement {
   const { token, forget } = useToken();

@@ -1,10 +1,9 @@
 import { Button, Stack } from '@mantine/core';
-import { Component, type ReactNode, Suspense } from 'react';
+import { Component, type ReactNode } from 'react';
 import { shellText as text } from '../text/shell';
 import { Problem } from '../ui/Problem';
-import { Loading } from '../ui/Waiting';
 
-/** A page's code is fetched when it is opened, which fails without a connection or after an upgrade. */
+/** Keeps a page's failure to that page. Fetching the charts' code fails without a connection or after an upgrade. */
 export class PageBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
   override state = { failed: false };
 
@@ -13,7 +12,7 @@ export class PageBoundary extends Component<{ children: ReactNode }, { failed: b
   }
 
   override render(): ReactNode {
-    if (!this.state.failed) return <Suspense fallback={<Loading />}>{this.props.children}</Suspense>;
+    if (!this.state.failed) return this.props.children;
     return (
       <Stack align="flex-start">
         <Problem error={{ message: text.pageFailed }} />

@@ -15,7 +15,20 @@ import {
   UsersRound,
   UtensilsCrossed,
 } from 'lucide-react';
-import { type ComponentType, lazy } from 'react';
+import type { ComponentType } from 'react';
+import { AccountPage } from '../pages/account/AccountPage';
+import { BackupsPage } from '../pages/backups/BackupsPage';
+import { BranchesPage } from '../pages/branches/BranchesPage';
+import { DevicesPage } from '../pages/devices/DevicesPage';
+import { MenuPage } from '../pages/menu/MenuPage';
+import { PrintingPage } from '../pages/printing/PrintingPage';
+import { QrMenuPage } from '../pages/qr-menu/QrMenuPage';
+import { AuditPage } from '../pages/reports/AuditPage';
+import { ReportsPage } from '../pages/reports/ReportsPage';
+import { SettingsPage } from '../pages/settings/SettingsPage';
+import { StaffPage } from '../pages/staff/StaffPage';
+import { StationsPage } from '../pages/stations/StationsPage';
+import { TablesPage } from '../pages/tables/TablesPage';
 import type { shellText } from '../text/shell';
 
 export interface PanelPage {
@@ -29,10 +42,6 @@ export interface PanelPage {
   Page: ComponentType;
 }
 
-function page(load: () => Promise<ComponentType>): ComponentType {
-  return lazy(async () => ({ default: await load() }));
-}
-
 /** In the order of the navigation. The first is the home page. */
 export const PAGES: PanelPage[] = [
   {
@@ -40,70 +49,70 @@ export const PAGES: PanelPage[] = [
     title: 'Raporlar',
     group: 'sales',
     icon: ChartColumn,
-    Page: page(async () => (await import('../pages/reports/ReportsPage')).ReportsPage),
+    Page: ReportsPage,
   },
   {
     path: '/islem-gecmisi',
     title: 'İşlem geçmişi',
     group: 'sales',
     icon: History,
-    Page: page(async () => (await import('../pages/reports/AuditPage')).AuditPage),
+    Page: AuditPage,
   },
   {
     path: '/menu',
     title: 'Menü',
     group: 'restaurant',
     icon: UtensilsCrossed,
-    Page: page(async () => (await import('../pages/menu/MenuPage')).MenuPage),
+    Page: MenuPage,
   },
   {
     path: '/masalar',
     title: 'Masalar',
     group: 'restaurant',
     icon: LayoutGrid,
-    Page: page(async () => (await import('../pages/tables/TablesPage')).TablesPage),
+    Page: TablesPage,
   },
   {
     path: '/istasyonlar',
     title: 'İstasyonlar',
     group: 'restaurant',
     icon: ChefHat,
-    Page: page(async () => (await import('../pages/stations/StationsPage')).StationsPage),
+    Page: StationsPage,
   },
   {
     path: '/qr-menu',
     title: 'QR menü',
     group: 'restaurant',
     icon: QrCode,
-    Page: page(async () => (await import('../pages/qr-menu/QrMenuPage')).QrMenuPage),
+    Page: QrMenuPage,
   },
   {
     path: '/yazicilar',
     title: 'Yazıcılar',
     group: 'restaurant',
     icon: Printer,
-    Page: page(async () => (await import('../pages/printing/PrintingPage')).PrintingPage),
+    Page: PrintingPage,
   },
   {
     path: '/personel',
     title: 'Personel',
     group: 'people',
     icon: UsersRound,
-    Page: page(async () => (await import('../pages/staff/StaffPage')).StaffPage),
+    Page: StaffPage,
   },
   {
     path: '/cihazlar',
     title: 'Cihazlar',
     group: 'people',
     icon: TabletSmartphone,
-    Page: page(async () => (await import('../pages/devices/DevicesPage')).DevicesPage),
+    Page: DevicesPage,
   },
   {
     path: '/ayarlar',
     title: 'Ayarlar',
     group: 'business',
     icon: Settings,
-    Page: page(async () => (await import('../pages/settings/SettingsPage')).SettingsPage),
+    Page: SettingsPage,
   },
   {
     path: '/subeler',
@@ -111,20 +120,20 @@ export const PAGES: PanelPage[] = [
     group: 'business',
     icon: Store,
     permission: 'own',
-    Page: page(async () => (await import('../pages/branches/BranchesPage')).BranchesPage),
+    Page: BranchesPage,
   },
   {
     path: '/yedekler',
     title: 'Yedekler',
     group: 'business',
     icon: DatabaseBackup,
-    Page: page(async () => (await import('../pages/backups/BackupsPage')).BackupsPage),
+    Page: BackupsPage,
   },
   {
     path: '/hesabim',
     title: 'Hesabım',
     group: 'business',
     icon: UserRound,
-    Page: page(async () => (await import('../pages/account/AccountPage')).AccountPage),
+    Page: AccountPage,
   },
 ];

@@ -3,7 +3,7 @@ import type { QrCard } from '@garson/contract';
 import { Group, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import { ExternalLink, Printer, RefreshCw } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { useSession } from '../../session/useSession';
 import { qrMenuText } from '../../text/qr-menu';
@@ -15,11 +15,14 @@ import { PrintBar } from './PrintBar';
 import classes from './qr-menu.module.css';
 
 const text = qrMenuText.cards;
+/** Working out a code takes milliseconds, so the page shows these and then draws the rest. */
+const FIRST_CARDS = 12;
 
 export function TableCards({ publicUrl, cards }: { publicUrl: string; cards: readonly QrCard[] }): ReactElement {
   const { business } = useSession();
   const [renewing, setRenewing] = useState<QrCard>();
   const [onlyId, setOnlyId] = useState<string>();
+  const shownCount = useDeferredValue(cards.length, FIRST_CARDS);
   useWindowEvent('afterprint', () => setOnlyId(undefined));
   if (cards.length === 0) return <Text c="dimmed">{text.none}</Text>;
 
@@ -40,7 +43,7 @@ export function TableCards({ publicUrl, cards }: { publicUrl: string; cards: rea
       )}
       <PrintBar hint={text.address(publicUrl)} label={text.printAll} onPrint={() => printCards()} />
       <ul className={classes.cards}>
-        {cards.map((card) => (
+        {cards.slice(0, shownCount).map((card) => (
           <li key={card.tableId} data-screen-only={onlyId !== undefined && onlyId !== card.tableId ? '' : undefined}>
             <div className={classes.card}>
               <strong>{business.name}</strong>
