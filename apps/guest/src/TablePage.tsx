@@ -1,7 +1,7 @@
 import type { GuestItem, GuestMenu } from '@garson/contract';
 import { type ChosenLine, chooseLine, formatAmount, totalOf, unitsOf } from '@garson/domain';
 import { ShoppingBasket } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { Calls } from './calls/Calls';
 import { CartSheet } from './cart/CartSheet';
 import { findItem } from './cart/line-problem';
@@ -34,12 +34,16 @@ export function TablePage({ menu }: { menu: GuestMenu }): ReactElement {
 
   const close = (): void => setSheet(null);
   const openCart = (): void => setSheet({ name: 'cart' });
-  const openItem = ({ id }: GuestItem): void => setSheet({ name: 'item', itemId: id });
-  const addOne = (item: GuestItem): void => {
-    if (unanswered) openCart();
-    else if (item.optionGroups.some(({ min }) => min > 0)) openItem(item);
-    else cart.add(chooseLine(item, { optionIds: [], qty: 1, note: '' }));
-  };
+  // These two keep their identity as the cart fills, so that a tap redraws one row and not the menu.
+  const openItem = useCallback(({ id }: GuestItem) => setSheet({ name: 'item', itemId: id }), []);
+  const addOne = useCallback(
+    (item: GuestItem) => {
+      if (unanswered) setSheet({ name: 'cart' });
+      else if (item.optionGroups.some(({ min }) => min > 0)) openItem(item);
+      else cart.add(chooseLine(item, { optionIds: [], qty: 1, note: '' }));
+    },
+    [unanswered, cart, openItem],
+  );
 
   const latest = progress?.orders[0];
   const item = sheet?.name === 'item' ? findItem(menu, sheet.itemId) : undefined;

@@ -1,7 +1,7 @@
 import type { GuestItem, GuestMenu } from '@garson/contract';
 import { ALLERGEN_NAMES, formatAmount } from '@garson/domain';
 import { Plus } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { text } from '../text/guest';
 import { whyUnavailable } from './availability';
 import styles from './menu.module.css';
@@ -10,8 +10,8 @@ interface Props {
   menu: GuestMenu;
   item: GuestItem;
   inCart: number;
-  onOpen: () => void;
-  onAdd: () => void;
+  onOpen: (item: GuestItem) => void;
+  onAdd: (item: GuestItem) => void;
 }
 
 /** A row with no allergens line would read as "none", so one that nobody entered says so. */
@@ -26,11 +26,11 @@ function declarations({ allergens, alcohol, pork, calories }: GuestItem): string
     .join(' · ');
 }
 
-export function ItemRow({ menu, item, inCart, onOpen, onAdd }: Props): ReactElement {
+export const ItemRow = memo(function ItemRow({ menu, item, inCart, onOpen, onAdd }: Props): ReactElement {
   const unavailable = whyUnavailable(item, menu);
   return (
     <li className={styles.item} data-sold-out={item.soldOut}>
-      <button type="button" className={styles.open} onClick={onOpen}>
+      <button type="button" className={styles.open} onClick={() => onOpen(item)}>
         {item.photoId && <img src={`/photos/${item.photoId}`} alt="" loading="lazy" />}
         <span className={styles.words}>
           <strong>{item.name}</strong>{' '}
@@ -47,11 +47,11 @@ export function ItemRow({ menu, item, inCart, onOpen, onAdd }: Props): ReactElem
           className={styles.add}
           aria-label={text.menu.addOne(item.name, inCart)}
           data-in-cart={inCart > 0}
-          onClick={onAdd}
+          onClick={() => onAdd(item)}
         >
           <span>{inCart > 0 ? inCart : <Plus size={20} />}</span>
         </button>
       )}
     </li>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { GuestItem, GuestMenu } from '@garson/contract';
 import { foldText, searchFor, unitsOf } from '@garson/domain';
 import { Search, SearchX, UtensilsCrossed, X } from 'lucide-react';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useCartState } from '../data/table';
 import { text } from '../text/guest';
 import { IconButton } from '../ui/Button';
@@ -9,6 +9,9 @@ import { Empty } from '../ui/Empty';
 import { CategoryBar } from './CategoryBar';
 import { ItemRow } from './ItemRow';
 import styles from './menu.module.css';
+
+/** A long menu shows these at once, and draws the rest after. */
+const FIRST_CATEGORIES = 2;
 
 interface Props {
   menu: GuestMenu;
@@ -30,6 +33,7 @@ export function Menu({ menu, onOpen, onAdd }: Props): ReactElement {
   const { lines } = useCartState();
   const [search, setSearch] = useState<string | null>(null);
   const top = useRef<HTMLDivElement>(null);
+  const shownCount = useDeferredValue(Number.POSITIVE_INFINITY, FIRST_CATEGORIES);
   if (menu.categories.length === 0) {
     return <Empty icon={UtensilsCrossed} title={text.menu.empty} detail={text.menu.emptyDetail} />;
   }
@@ -64,7 +68,7 @@ export function Menu({ menu, onOpen, onAdd }: Props): ReactElement {
         )}
       </div>
       {categories.length === 0 && <Empty icon={SearchX} title={text.menu.noMatch} detail={text.menu.noMatchDetail} />}
-      {categories.map(({ id, name, items }) => (
+      {categories.slice(0, shownCount).map(({ id, name, items }) => (
         <section key={id} id={id} className={styles.category}>
           <h2>{name}</h2>
           <ul>
@@ -74,8 +78,8 @@ export function Menu({ menu, onOpen, onAdd }: Props): ReactElement {
                 menu={menu}
                 item={item}
                 inCart={unitsOf(lines.filter(({ itemId }) => itemId === item.id))}
-                onOpen={() => onOpen(item)}
-                onAdd={() => onAdd(item)}
+                onOpen={onOpen}
+                onAdd={onAdd}
               />
             ))}
           </ul>
