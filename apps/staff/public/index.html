@@ -10,6 +10,8 @@
     <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="preload" as="font" href="/fonts/GarsonSans-Regular.woff2" crossorigin />
+    <link rel="preload" as="font" href="/fonts/GarsonSans-SemiBold.woff2" crossorigin />
     <style>
       @font-face { font-family: GarsonSans; font-weight: 400; font-display: swap; src: url("/fonts/GarsonSans-Regular.woff2"); }
       @font-face { font-family: GarsonSans; font-weight: 600; font-display: swap; src: url("/fonts/GarsonSans-SemiBold.woff2"); }

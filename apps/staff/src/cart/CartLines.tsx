@@ -1,7 +1,8 @@
 import type { Menu } from '@garson/contract';
 import { detailOf, formatAmount, LIMITS, lineKey, totalOf } from '@garson/domain';
+import { useIsFocused } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useSession } from '../session/useSession';
 import { orderText } from '../text/order';
 import { Chip, Section, useToast } from '../ui';
@@ -17,7 +18,10 @@ interface Props {
 }
 
 export function CartLines({ handle, menu, onEdit }: Props): ReactElement | null {
-  const cart = useCart(handle);
+  const latest = useCart(handle);
+  // Under a phone's menu nobody sees these lines, so they wait until the tap has been drawn.
+  const deferred = useDeferredValue(latest);
+  const cart = useIsFocused() ? latest : deferred;
   const { change } = handle;
   const { holdLaterCourses } = useSession().branch;
   if (!cart) return null;

@@ -1,7 +1,7 @@
 import { can } from '@garson/domain';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useMemo } from 'react';
 import { useSession } from '../session/useSession';
 import { useColors } from '../ui';
 import { linking } from './linking';
@@ -19,6 +19,7 @@ export function RootNavigator(): ReactElement {
   const { desk } = useColors();
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: desk } }), [desk]);
   const serves = can(role, 'serve');
+  const isDrawn = useDeferredValue(true, false);
 
   // Once the first screen is up, fetch the others' code while there is still a connection to fetch it over.
   useEffect(() => {
@@ -40,7 +41,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
       </Stack.Navigator>
-      {watchers.map(({ permission, component: Watcher }, index) => can(role, permission) && <Watcher key={index} />)}
+      {watchers.map(
+        ({ permission, component: Watcher }, index) => isDrawn && can(role, permission) && <Watcher key={index} />,
+      )}
     </NavigationContainer>
   );
 }

@@ -1,13 +1,13 @@
 import type { BillSummary } from '@garson/contract';
 import { formatTime, PAYMENT_METHOD_NAMES } from '@garson/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStack } from '../navigation/useStack';
 import { useSession } from '../session/useSession';
 import { billText as text } from '../text/bill';
 import { Amount, Row } from '../ui';
 
 /** Leads to a bill. An open one shows what remains, and a closed one its total. */
-export function BillRow({ bill }: { bill: BillSummary }): ReactElement {
+export const BillRow = memo(function BillRow({ bill }: { bill: BillSummary }): ReactElement {
   const stack = useStack();
   const { utcOffsetMinutes } = useSession().business;
   const facts = [
@@ -25,4 +25,4 @@ export function BillRow({ bill }: { bill: BillSummary }): ReactElement {
       onPress={() => stack.navigate('Bill', { billId: bill.id })}
     />
   );
-}
+});

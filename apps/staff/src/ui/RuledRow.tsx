@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
+import { skipOffscreen } from './offscreen';
 import { Tap } from './Tap';
 import { makeStyles } from './theme';
 import { size, space } from './tokens';
@@ -27,6 +28,7 @@ export function RuledRow({ onPress, selected, style, children, ...control }: Pro
 
 const useStyles = makeStyles((colors) => ({
   row: {
+    ...skipOffscreen(size.row - 2 * space.sm),
     minHeight: size.row,
     flexDirection: 'row',
     alignItems: 'center',

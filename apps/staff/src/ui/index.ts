@@ -28,4 +28,5 @@ export { useToast } from './Toast';
 export { makeStyles, ThemeProvider, useColors } from './theme';
 export { radius, type StateTone, size, space, type Tone } from './tokens';
 export { UiProvider } from './UiProvider';
+export { useFirstFew } from './useFirstFew';
 export { useTwoPanes } from './useTwoPanes';

@@ -6,7 +6,7 @@ import { LineRow } from '../../cart/LineRow';
 import { billText as text } from '../../text/bill';
 import { Figure } from '../../till/Figure';
 import { Paper } from '../../till/Paper';
-import { Badge, Row, Rule, Section } from '../../ui';
+import { Badge, Row, Rule, Section, useFirstFew } from '../../ui';
 import { PaymentRows } from './PaymentRows';
 import type { BillSheet } from './sheets/billSheet';
 
@@ -57,10 +57,11 @@ interface Props {
 
 export const BillPaper = memo(function BillPaper({ bill, withPayments, onSheet }: Props): ReactElement {
   const open = bill.status === 'open';
+  const lines = useFirstFew(bill.lines, 16);
   return (
     <ScrollView tabIndex={0}>
       {bill.lines.length === 0 && <Row title={text.noLines} tone="pencil" />}
-      {bill.lines.map((line) => (
+      {lines.map((line) => (
         <LineRow
           key={line.id}
           line={line}

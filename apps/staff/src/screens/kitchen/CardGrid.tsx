@@ -1,7 +1,7 @@
 import type { Ticket } from '@garson/contract';
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '../../ui';
+import { space, useFirstFew } from '../../ui';
 import { Card } from './Card';
 import { packCards } from './packing';
 import type { CardActions } from './useBoard';
@@ -46,11 +46,12 @@ export function CardGrid({ ref, cards, named, actions }: Props): ReactElement {
       return { ...Object.fromEntries(present), [id]: cardHeight };
     });
 
+  const shown = useFirstFew(cards, columns * 2);
   const share = 100 / columns;
   return (
     <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.content}>
       <View style={{ height }}>
-        {cards.map((ticket, index) => {
+        {shown.map((ticket, index) => {
           const { column = 0, top = 0 } = places[index] ?? {};
           const stationName = named.find(({ id }) => id === ticket.stationId)?.name;
           return (

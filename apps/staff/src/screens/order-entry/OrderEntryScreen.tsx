@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { CartLines } from '../../cart/CartLines';
 import type { Place, Spot } from '../../cart/place';
 import { SendButton } from '../../cart/SendButton';
-import { useCartHandle, useUnitsInCart } from '../../cart/useCart';
+import { type CartHandle, useCartFilled, useCartHandle, useUnitsInCart } from '../../cart/useCart';
 import { useBack } from '../../navigation/useBack';
 import { useParams } from '../../navigation/useParams';
 import { useStack } from '../../navigation/useStack';
@@ -20,12 +20,16 @@ export function OrderEntryScreen(): ReactElement {
   return <WithSpot place={useParams<'OrderEntry'>()}>{(spot) => <OrderEntry spot={spot} />}</WithSpot>;
 }
 
+function CartButton({ handle, onPress }: { handle: CartHandle; onPress: () => void }): ReactElement {
+  return <Button large kind="secondary" label={orderText.cart.open(useUnitsInCart(handle))} onPress={onPress} />;
+}
+
 function OrderEntry({ spot }: { spot: Spot }): ReactElement {
   const stack = useStack();
   const { width } = useWindowDimensions();
   const state = useMenu();
   const handle = useCartHandle(spot.place, spot.table?.visit?.id);
-  const units = useUnitsInCart(handle);
+  const filled = useCartFilled(handle);
   const [picker, itemSheet] = usePicker(handle, state.menu);
   const [cartOpen, setCartOpen] = useState(false);
 
@@ -41,7 +45,7 @@ function OrderEntry({ spot }: { spot: Spot }): ReactElement {
       banner={<ConnectionBanner />}
       footer={
         <Stack row gap="sm">
-          <Button large kind="secondary" label={orderText.cart.open(units)} onPress={() => setCartOpen(true)} />
+          <CartButton handle={handle} onPress={() => setCartOpen(true)} />
           {send}
         </Stack>
       }
@@ -55,7 +59,7 @@ function OrderEntry({ spot }: { spot: Spot }): ReactElement {
             onClose={() => setCartOpen(false)}
             footer={<Stack row>{send}</Stack>}
           >
-            {units === 0 && <EmptyState icon={ShoppingBasket} title={orderText.cart.empty} />}
+            {!filled && <EmptyState icon={ShoppingBasket} title={orderText.cart.empty} />}
             <CartLines handle={handle} menu={state.menu} onEdit={picker.edit} />
           </Sheet>
         ))}

@@ -8,7 +8,7 @@ import { LineRow } from '../../cart/LineRow';
 import { useSession } from '../../session/useSession';
 import { orderText } from '../../text/order';
 import { tableText } from '../../text/table';
-import { Badge, Button, makeStyles, size, space, Text } from '../../ui';
+import { Badge, Button, makeStyles, size, space, Text, useFirstFew } from '../../ui';
 import { stateOfLine } from './lineState';
 import type { Repeat } from './useRepeat';
 
@@ -25,6 +25,7 @@ export const SentOrder = memo(function SentOrder({ order, last, onRepeat, onLine
   const styles = useStyles();
   const { utcOffsetMinutes } = useSession().business;
   const live = order.lines.filter((line) => !line.voidKind);
+  const shown = useFirstFew(order.lines, 12);
   const courses = coursesOf(order.lines);
   const origin = [formatTime(order.sentAt, utcOffsetMinutes), order.source === 'qr' && text.byGuest, order.takenBy];
 
@@ -71,7 +72,7 @@ export const SentOrder = memo(function SentOrder({ order, last, onRepeat, onLine
               {orderText.course(course)}
             </Text>
           )}
-          {order.lines.filter((line) => line.course === course).map(rowOf)}
+          {shown.filter((line) => line.course === course).map(rowOf)}
         </Fragment>
       ))}
     </View>

@@ -1,3 +1,4 @@
+import type { BillSummary } from '@garson/contract';
 import { useIsFocused } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -13,7 +14,7 @@ import { BillRow } from '../../till/BillRow';
 import { searchBills } from '../../till/billSearch';
 import { NotLoaded } from '../../till/NotLoaded';
 import { OfflineBanner } from '../../till/OfflineBanner';
-import { Panes, Row, Screen, SEARCH_FROM, SearchField, Section, space, useTwoPanes } from '../../ui';
+import { Panes, Row, Screen, SEARCH_FROM, SearchField, Section, space, useFirstFew, useTwoPanes } from '../../ui';
 import { Shifts } from '../shift/Shifts';
 
 const SHIFT_WIDTH = 460;
@@ -27,6 +28,10 @@ function Records(): ReactElement {
       {manages && <Row chevron icon={ChartColumn} title={text.reports} onPress={() => stack.navigate('Reports')} />}
     </Section>
   );
+}
+
+function BillRows({ bills }: { bills: readonly BillSummary[] }): ReactElement[] {
+  return useFirstFew(bills, 12).map((bill) => <BillRow key={bill.id} bill={bill} />);
 }
 
 function OpenBills(): ReactElement {
@@ -45,9 +50,7 @@ function OpenBills(): ReactElement {
       {open.data && shown.length === 0 && (
         <Row tone="pencil" title={search ? text.closedBills.noMatch : text.noOpenBills} />
       )}
-      {shown.map((bill) => (
-        <BillRow key={bill.id} bill={bill} />
-      ))}
+      {shown.length > 0 && <BillRows bills={shown} />}
     </Section>
   );
 }
