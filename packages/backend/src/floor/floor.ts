@@ -36,13 +36,9 @@ const selectParties = prepared(
       .where(UNSERVED_UNITS, '>', 0);
     const paidTables = db
       .selectFrom('tables')
-      .leftJoin('visits as next', (join) =>
-        join.onRef('next.tableId', '=', 'tables.id').on('next.closedAt', 'is', null),
-      )
       .innerJoin('visits', 'visits.id', 'tables.paidVisitId')
       .select('visits.id')
       .where('tables.branchId', '=', branchId)
-      .where('next.id', 'is', null)
       .where('visits.closedAt', '>', tablesSince)
       .where(UNSERVED_UNITS, '>', 0);
     return db
@@ -154,8 +150,8 @@ export async function loadFloor(context: BranchReading): Promise<Floor> {
     areas: (await context.cached(loadAreas)).map((area) => ({
       ...area,
       tables: (tablesByArea.get(area.id) ?? []).map(({ id, label, turn }) => {
-        const there = partiesByTable.get(id)?.[0];
-        const party = there?.openBillIds.length ? there : undefined;
+        const there = partiesByTable.get(id);
+        const party = there?.find(({ openBillIds }) => openBillIds.length > 0);
         return {
           id,
           label,
@@ -165,7 +161,7 @@ export async function loadFloor(context: BranchReading): Promise<Floor> {
           openRequests: unanswered.get(`request ${id}`)?.length ?? 0,
           turn,
           visit: party?.visit ?? null,
-          paidVisit: there && !party ? there.visit : null,
+          paidVisit: there && !party ? there[0].visit : null,
         };
       }),
     })),
