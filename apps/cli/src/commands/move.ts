@@ -7,7 +7,7 @@ import { causeOf, OperatorError } from '../operator-error';
 import { claimFolder, kindIn, openMigrated } from '../serving/open-store';
 
 async function copy(folder: DataFolder, kind: DataKind, url: string): Promise<string[]> {
-  const target = await openPostgres(url);
+  const target = await openPostgres(url, { heavy: true });
   try {
     await migrate(target, kind);
     return await copyToPostgres(folder.database, target);

@@ -11,5 +11,5 @@ export async function openDatabase(
 ): Promise<Database> {
   return 'file' in source
     ? openSqlite(source.file, { readonly })
-    : openPostgres(source.url, readonly ? { poolSize: 2 } : {});
+    : openPostgres(source.url, readonly ? { poolSize: 2, heavy: true } : {});
 }
