@@ -3,9 +3,9 @@ import { argv } from 'node:process';
 import { causeOf, codeOf } from '../operator-error';
 import { copyDatabase } from './copy-database';
 
-const [source = '', target = ''] = argv.slice(2);
+const [source = '', target = '', unfinished] = argv.slice(2);
 try {
-  copyDatabase(source, target);
+  copyDatabase(source, target, unfinished);
 } catch (error) {
   // SQLite's own error class loses its message on the way to the main thread.
   throw Object.assign(new Error(causeOf(error)), { code: codeOf(error) });

@@ -14,8 +14,7 @@ function failure(code: string, message: string): Error {
  * Copies one consistent moment of a database, while others go on writing to it. The copy gets its name only once it
  * has been checked and is on disk. This blocks its thread for as long as it takes.
  */
-export function copyDatabase(source: string, target: string): void {
-  const unfinished = unfinishedPath(target);
+export function copyDatabase(source: string, target: string, unfinished: string = unfinishedPath(target)): void {
   try {
     withFile(
       source,

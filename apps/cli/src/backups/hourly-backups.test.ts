@@ -68,13 +68,13 @@ test('copies dated by a wrong clock neither hold off nor push out real ones', as
 });
 
 test('old copies and abandoned halves go, and those made by hand stay', async () => {
-  const { backups, minutes, pass, put } = schedule();
+  const { backups, minutes, put } = schedule();
   for (let hours = 2; hours <= 25; hours++) put(START - hours * HOUR, 'hourly');
   const abandoned = unfinishedPath(put(START - 26 * HOUR, 'manual'));
   writeFileSync(abandoned, '');
   utimesSync(abandoned, 0, 0);
   backups.start();
-  await pass(MINUTE);
+  await backups.stop();
   expect(minutes().slice(-2)).toEqual([-24 * 60, -26 * 60]);
   expect(existsSync(abandoned)).toBe(false);
 });

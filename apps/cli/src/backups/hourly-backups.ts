@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { BACKUP_EVERY_MS, type BackupLog, latestBackup, MINUTE_MS } from '@garson/domain';
 import type { DataFolder } from '../data/data-folder';
 import { freeBytesIn, listBackups, removeAbandoned } from './backup-files';
@@ -63,6 +63,6 @@ export class HourlyBackups {
     this.lastFailure = undefined;
     // Copies dated in the future, by a clock that was wrong, must not push today's out.
     const past = listBackups(folder.backups).filter(({ takenAt }) => takenAt <= Date.now());
-    for (const { path } of expendable(past, freeBytesIn(folder.backups))) rmSync(path);
+    for (const { path } of expendable(past, freeBytesIn(folder.backups))) await rm(path);
   }
 }
