@@ -1,6 +1,6 @@
 import { type Operation, operations } from '@garson/contract';
 import { REFUSAL_STATUS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 
 function json(description: string, schema: object): object {
   return { description, content: { 'application/json': { schema } } };

@@ -1,5 +1,5 @@
 import { businessCodeProblem, passwordProblem, pinProblem, usernameProblem } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { oneLine } from './one-line';
 
 /** The rule is the domain's, so that a form can show the same sentence before anything is sent. */

@@ -1,5 +1,5 @@
 import type { Refusal } from '@garson/domain';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { operations } from './operations';
 import type { SignedIn } from './operations/session';
 

@@ -1,5 +1,6 @@
 import type { Permission } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
+import { tr } from 'zod/locales';
 import { clientId } from './fields';
 
 /** Staff with a permission, a guest with a table's token, a print agent with its own, or anyone at all. */
@@ -74,4 +75,4 @@ export function action<const Spec extends Described<z.ZodType, z.ZodType, Access
 }
 
 // Whatever a schema does not word itself is still refused in Turkish.
-z.config(z.locales.tr());
+z.config(tr());

@@ -1,5 +1,5 @@
 import { formatAmount, kurus, LIMITS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { oneLine } from './one-line';
 
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'Geçersiz kimlik.');

@@ -1,5 +1,5 @@
 import type { RefusalCode, TextPatch } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const subscriptionId = z.union([z.string().max(64), z.number()]);
 

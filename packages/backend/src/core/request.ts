@@ -1,6 +1,6 @@
 import { type Operation, type OperationName, operations } from '@garson/contract';
 import { Refusal } from '@garson/domain';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { Db } from '../db/schema';
 import { anchorOf, readBranch } from './branch-scope';
 import { type Caller, identify } from './callers';

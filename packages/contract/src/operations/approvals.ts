@@ -1,5 +1,5 @@
 import { ORDER_STATUSES, REQUEST_TYPES, STAFF_REJECT_REASONS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { id, money, time } from '../fields';
 import { requestedLine } from './guest';

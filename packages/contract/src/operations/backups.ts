@@ -1,5 +1,5 @@
 import { BACKUP_FAULTS, BACKUP_REASONS, BACKUP_STATES } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { action } from '../define';
 import { nothing, time } from '../fields';
 

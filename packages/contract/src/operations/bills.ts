@@ -8,7 +8,7 @@ import {
   VOID_KINDS,
   ZERO,
 } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { amount, approval, businessDate, id, lineUnits, money, name, note, positiveAmount, time } from '../fields';
 import { option } from './menu';

@@ -1,5 +1,5 @@
 import { PREMISES_LIMITS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { id, name, nothing } from '../fields';
 

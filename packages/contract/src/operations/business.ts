@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { businessCode, newPassword, username } from '../account-fields';
 import { action, command, query } from '../define';
 import { id, name, nothing, secret } from '../fields';

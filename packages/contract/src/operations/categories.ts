@@ -1,5 +1,5 @@
 import { LIMITS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command } from '../define';
 import { id, name, nothing } from '../fields';
 

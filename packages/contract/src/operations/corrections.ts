@@ -1,5 +1,5 @@
 import { VOID_KINDS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command } from '../define';
 import { approval, id, lineUnits, name, note, positiveAmount, reason } from '../fields';
 import { withBill } from './bills';

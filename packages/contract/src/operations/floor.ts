@@ -1,5 +1,5 @@
 import { LIMITS, ORDER_SOURCES, ORDER_STATUSES, TABLE_STATES } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { id, lineUnits, money, nothing, person, time } from '../fields';
 import { bill } from './bills';

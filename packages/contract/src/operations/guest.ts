@@ -1,5 +1,5 @@
 import { GUEST_LIMITS, GUEST_STAGES, ORDER_STATUSES, REQUEST_TYPES } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { clientId, id, money, time } from '../fields';
 import { menuItem, option } from './menu';

@@ -1,5 +1,5 @@
 import { ALLERGENS, LIMITS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command } from '../define';
 import { amountBetween, course, id, name, nothing, price, text } from '../fields';
 

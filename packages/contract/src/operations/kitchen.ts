@@ -1,5 +1,5 @@
 import { KITCHEN_STATUSES } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { id, lineIds, nothing, time } from '../fields';
 

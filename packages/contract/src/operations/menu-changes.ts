@@ -1,5 +1,5 @@
 import { LIMITS, PRICE_CHANGE_PCT, PRICE_STEPS, ROUNDINGS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { id, price } from '../fields';
 

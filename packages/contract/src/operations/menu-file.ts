@@ -1,5 +1,5 @@
 import { ALLERGENS, LIMITS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { download, id, money, name, nothing, price, text } from '../fields';
 

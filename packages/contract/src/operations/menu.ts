@@ -1,5 +1,5 @@
 import { ALLERGENS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { id, money, nothing } from '../fields';
 

@@ -1,5 +1,5 @@
 import { LIMITS, ORDER_STATUSES } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command } from '../define';
 import { amount, clientId, course, id, lineIds, name, note, nothing, qty, time } from '../fields';
 

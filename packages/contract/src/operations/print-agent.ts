@@ -1,5 +1,5 @@
 import { PRINT_FAILURES, PRINTER_STATES } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { action } from '../define';
 import { id, nothing, time } from '../fields';
 

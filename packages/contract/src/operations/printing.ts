@@ -6,7 +6,7 @@ import {
   PRINTER_STATES,
   parsePrinterAddress,
 } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { command, query } from '../define';
 import { businessDate, id, name, nothing, text, time } from '../fields';
 

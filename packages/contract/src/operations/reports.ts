@@ -1,5 +1,5 @@
 import { AUDIT_ACTIONS, DAY_MS, LIMITS } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { query } from '../define';
 import { businessDate, download, id, money, nothing, person, time } from '../fields';
 

@@ -1,5 +1,5 @@
 import { ROLES } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { action, query } from '../define';
 import { businessDate, id, name, nothing, secret, text } from '../fields';
 

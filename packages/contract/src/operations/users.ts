@@ -1,5 +1,5 @@
 import { ROLES } from '@garson/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { newPassword, newPin, username } from '../account-fields';
 import { command, query } from '../define';
 import { id, name, nothing, person, secret, time } from '../fields';
