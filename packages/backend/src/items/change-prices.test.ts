@@ -24,7 +24,7 @@ test('a rise changes the chosen items and their options, records the old prices,
       askedBy: 'Murat',
       reason: 'Toplu değişiklik: %12,5 zam',
       detail:
-        'Adana ₺200,00 → ₺225,00; İskender ₺400,00 → ₺450,00 (Yarım −₺150,00 → −₺170,00, Bir buçuk ₺200,00 → ₺225,00)',
+        'Adana ₺200,00 → ₺225,00\nİskender ₺400,00 → ₺450,00 (Yarım −₺150,00 → −₺170,00, Bir buçuk ₺200,00 → ₺225,00)',
     },
   ]);
 });

@@ -51,7 +51,7 @@ export const changePrices: Run<'menu.changePrices'> = async (context, { rule, it
     const detail = changes
       .slice(start, start + ITEMS_PER_ENTRY)
       .map(describe)
-      .join('; ');
+      .join('\n');
     await audit(context, { action: 'priceChanged', detail, reason: `Toplu değişiklik: ${priceRuleName(rule)}` });
   }
   return { changedCount: changes.length };

@@ -31,7 +31,7 @@ export function AuditList({ entries, showsBranch, utcOffsetMinutes }: Props): Re
         <Table.Tbody>
           {entries.map((entry) => (
             <Table.Tr key={entry.id}>
-              <Table.Td style={{ overflowWrap: 'anywhere' }}>
+              <Table.Td style={{ overflowWrap: 'anywhere', whiteSpace: 'pre-line' }}>
                 <Text>
                   <b>{AUDIT_ACTION_NAMES[entry.action]}</b> · {entry.detail}
                 </Text>
