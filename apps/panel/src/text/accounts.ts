@@ -76,7 +76,7 @@ export const accountsText = {
     signIn: 'Kullanıcı adı ve şifreyle giriş yapın. İşletme kodu:',
     loopbackTitle: 'Telefon ve tabletler henüz bağlanamaz',
     loopback:
-      'Sunucu şu anda yalnızca bu bilgisayara açık. Sunucunun çalıştığı pencerede Ctrl+C’ye basın, sonra aynı komutu sonuna --lan ekleyerek yeniden çalıştırın:',
+      'Sunucu şu anda yalnızca bu bilgisayara açık. Sunucunun çalıştığı pencerede Ctrl+C’ye basın, sonra aynı komutu sonuna --lan ekleyerek yeniden çalıştırın. Komutunuzda --data gibi başka seçenekler varsa onlar da kalsın. Örneğin:',
     installedCommand: 'garson-pos serve --lan',
     checkoutCommand: 'npm start -- --lan',
     or: 'ya da',
