@@ -3,7 +3,7 @@ import { CircleAlert } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { commonText as text } from '../text/common';
 
-export function Loading(): ReactElement {
+function Loading(): ReactElement {
   return (
     <Center p={48} role="status" aria-label={text.loading}>
       <Loader />

@@ -13,13 +13,20 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 const PRELOAD_AFTER_MS = 1500;
 
+/** They show nothing at first, so they start once the first screen has been drawn. */
+function Watchers(): ReactElement[] {
+  const { role } = useSession().user;
+  return useDeferredValue(watchers, []).flatMap(({ permission, component: Watcher }, index) =>
+    can(role, permission) ? [<Watcher key={index} />] : [],
+  );
+}
+
 /** The screens of whoever is signed in. */
 export function RootNavigator(): ReactElement {
   const { role } = useSession().user;
   const { desk } = useColors();
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: desk } }), [desk]);
   const serves = can(role, 'serve');
-  const isDrawn = useDeferredValue(true, false);
 
   // Once the first screen is up, fetch the others' code while there is still a connection to fetch it over.
   useEffect(() => {
@@ -41,9 +48,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
       </Stack.Navigator>
-      {watchers.map(
-        ({ permission, component: Watcher }, index) => isDrawn && can(role, permission) && <Watcher key={index} />,
-      )}
+      <Watchers />
     </NavigationContainer>
   );
 }

@@ -86,8 +86,9 @@ test('a waiter changes their own password and PIN, and a slip keeps what was typ
 
 test('a connect link changes the server only after asking', async () => {
   const app = await renderApp('garson');
-  const [, onLink] = jest.mocked(Linking.addEventListener).mock.calls.at(-1);
-  await act(async () => onLink({ url: connectLink('https://pos.lokanta.test') }));
+  for (const [, onLink] of jest.mocked(Linking.addEventListener).mock.calls) {
+    await act(async () => onLink({ url: connectLink('https://pos.lokanta.test') }));
+  }
   expect(app.device.link.serverUrl).toBe('http://kasa.local');
   await press('Bağlan');
   await screen.findByText('Sunucu: https://pos.lokanta.test');
