@@ -10,12 +10,13 @@ const PAID_TAKEAWAY_MS = 120 * MINUTE_MS;
 /** Shorter, since a table that has paid may as well have left, with a card that no cook cleared. */
 const PAID_TABLE_MS = 45 * MINUTE_MS;
 
-const UNSERVED = sql`from "orderLines" where "visitId" = visits.id and "servedAt" is null`;
-const UNSERVED_UNITS = sql<number>`(select coalesce(sum(qty - "voidedQty"), 0) ${UNSERVED})`;
-const READY_UNITS = sql<number>`(select coalesce(sum(qty - "voidedQty"), 0) ${UNSERVED} and "kitchenStatus" = 'ready')`;
-const HELD_LINES = sql<number>`(
-  select count(*) from "orderLines" line join tickets on tickets.id = line."ticketId"
-  where line."visitId" = visits.id and line.qty > line."voidedQty" and tickets."firedAt" is null)`;
+const AWAITS_FOOD = sql<boolean>`exists (
+  select 1 from "orderLines" where "visitId" = visits.id and "servedAt" is null and qty > "voidedQty")`;
+const IS_FREE = sql<boolean>`not exists (
+  select 1 from visits seated where seated."tableId" = tables.id and seated."closedAt" is null)`;
+const READY_UNITS = sql<number>`coalesce(
+  sum(qty - "voidedQty") filter (where "servedAt" is null and "kitchenStatus" = 'ready'), 0)`;
+const HELD_LINES = sql<number>`count(tickets.id) filter (where qty > "voidedQty" and "firedAt" is null)`;
 
 const selectParties = prepared(
   (
@@ -33,17 +34,20 @@ const selectParties = prepared(
       .where('branchId', '=', branchId)
       .where('tableId', 'is', null)
       .where('closedAt', '>', takeawaysSince)
-      .where(UNSERVED_UNITS, '>', 0);
+      .where(AWAITS_FOOD);
     const paidTables = db
       .selectFrom('tables')
       .innerJoin('visits', 'visits.id', 'tables.paidVisitId')
       .select('visits.id')
       .where('tables.branchId', '=', branchId)
       .where('visits.closedAt', '>', tablesSince)
-      .where(UNSERVED_UNITS, '>', 0);
+      .where(IS_FREE)
+      .where(AWAITS_FOOD);
     return db
       .selectFrom('visits')
       .leftJoin('users', 'users.id', 'visits.waiterId')
+      .leftJoin('orderLines', 'orderLines.visitId', 'visits.id')
+      .leftJoin('tickets', 'tickets.id', 'orderLines.ticketId')
       .select([
         'visits.id',
         'tableId',
@@ -56,6 +60,7 @@ const selectParties = prepared(
       ])
       .select([READY_UNITS.as('readyCount'), HELD_LINES.as('heldLines')])
       .where('visits.id', 'in', seated.unionAll(paidTakeaways).unionAll(paidTables))
+      .groupBy(['visits.id', 'users.id'])
       .orderBy('visits.id');
   },
 );
