@@ -26,6 +26,7 @@ export const kitchenText = {
     movedFrom: (label: string): string => `Masa değişti, önceki: ${label}`,
     movedTo: (label: string): string => `Gideceği masa: ${label}`,
     late: (minutes: number): string => `Geç ulaştı: ${minutes} dk önce alınmıştı`,
+    offline: 'Bağlantı bekleniyor',
     allReady: 'Hepsi hazır',
     voided: 'İPTAL',
     acknowledge: 'Gördüm',

@@ -2,6 +2,7 @@ import type { Ticket } from '@garson/contract';
 import { statusAfterTap } from '@garson/domain';
 import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useOnline } from '../../data/useOnline';
 import { kitchenText } from '../../text/kitchen';
 import { makeStyles, radius, size, space, Tap, Text } from '../../ui';
 import { isFinished, linesToCook } from './board';
@@ -20,6 +21,7 @@ interface Props {
 
 function CardView({ ticket, stationName, actions }: Props): ReactElement {
   const styles = useStyles();
+  const offline = !useOnline();
   const { tableLabel, course, movedFrom, lateByMinutes } = ticket;
   const held = ticket.firedAt === null;
   const finished = isFinished(ticket);
@@ -50,17 +52,23 @@ function CardView({ ticket, stationName, actions }: Props): ReactElement {
             <CardLine
               line={line}
               dimmed={held}
-              disabled={held || finished}
+              disabled={held || finished || offline}
               onPress={() => actions.setStatus(ticket, [line], statusAfterTap(line.kitchenStatus))}
             />
           )}
-          {line.voidedQty > 0 && <VoidedLine line={line} onPress={() => actions.acknowledge(line)} />}
+          {line.voidedQty > 0 && (
+            <VoidedLine line={line} disabled={offline} onPress={() => actions.acknowledge(line)} />
+          )}
         </Fragment>
       ))}
       {(toCook.length > 0 || finished) && (
-        <Tap disabled={finished} onPress={() => actions.setStatus(ticket, toCook, whole.status)} style={styles.whole}>
-          <Text variant="kitchen" bold center tone={held ? 'pencil' : 'ready'}>
-            {whole.label}
+        <Tap
+          disabled={finished || offline}
+          onPress={() => actions.setStatus(ticket, toCook, whole.status)}
+          style={styles.whole}
+        >
+          <Text variant="kitchen" bold center tone={held || offline ? 'pencil' : 'ready'}>
+            {offline ? text.offline : whole.label}
           </Text>
         </Tap>
       )}

@@ -82,11 +82,12 @@ export function CardLine({ line, dimmed, disabled, onPress }: Props): ReactEleme
   );
 }
 
-export function VoidedLine({ line, onPress }: Pick<Props, 'line' | 'onPress'>): ReactElement {
+export function VoidedLine({ line, disabled, onPress }: Omit<Props, 'dimmed'>): ReactElement {
   const styles = useStyles();
   return (
     <Tap
       aria-label={`${nameOf(line, line.voidedQty, text.voided)}: ${text.acknowledge}`}
+      disabled={disabled}
       onPress={onPress}
       style={[styles.line, styles.voided]}
     >
@@ -95,7 +96,7 @@ export function VoidedLine({ line, onPress }: Pick<Props, 'line' | 'onPress'>): 
         <Text variant="kitchen" bold tone="danger">
           {text.voided}
         </Text>
-        <Text>{text.acknowledge}</Text>
+        {!disabled && <Text>{text.acknowledge}</Text>}
       </View>
     </Tap>
   );

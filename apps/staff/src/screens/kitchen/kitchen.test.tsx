@@ -62,6 +62,16 @@ test('undo lasts five seconds, and recall then returns the card to its old place
   expect(app.alerts).toEqual([{ title: 'Yeni sipariş', body: 'T2' }]);
 });
 
+test('a card that is recalled at once is no longer said to be ready', async () => {
+  const app = await atGrill((restaurant) => restaurant.order('T1', 'Adana'));
+  await press('Hepsi hazır');
+  await screen.findByText('Bekleyen sipariş yok');
+  await press('Geri çağır');
+  await press(/1 Adana/);
+  await serverHas(app, ['T1: preparing']);
+  expect(screen.queryByText('T1 hazır')).toBeNull();
+});
+
 test('a void sounds, and strikes only its own line until a cook has seen it', async () => {
   let billId = '';
   const app = await atGrill(async (restaurant) => {
@@ -106,6 +116,8 @@ test('a lost server takes the whole display, with the last cards one tap away', 
   expect(cardLabels()).toEqual([]);
   await press('Son fişleri göster');
   expect(cardLabels()).toEqual(['T1']);
+  for (const name of ['1× Adana, Yeni', 'Bağlantı bekleniyor'])
+    expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
 test('the station is remembered over a restart, and a cook marks an item sold out', async () => {

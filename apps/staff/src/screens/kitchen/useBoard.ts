@@ -39,6 +39,7 @@ export function useBoard(tickets: readonly Ticket[] | undefined): Board {
       const undoable = { ticket, lines };
       setTaps((drawn) => [...drawn, tap]);
       if (isFinished(afterTap(ticket, tap))) setLast(undoable);
+      else setLast((shown) => (shown?.ticket.id === ticket.id ? undefined : shown));
       // One at a time, or "ready" could overtake the "preparing" before it.
       queue.current = queue.current.then(async () => {
         if (await sendStatus({ lineIds, status })) {
