@@ -31,6 +31,7 @@ test('check 4: an offline order arrives once, through two quick reconnects', asy
   await send('Su');
   await send('Çay');
   await press('Geri');
+  await screen.findByText('Gel-al (1)');
   await press('Yeni gel-al');
   await type('Müşterinin adı', 'veli');
   await press('Siparişe geç');

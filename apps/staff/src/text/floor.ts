@@ -28,6 +28,7 @@ export const floorText = {
   search: 'Masa ara',
   noMatch: 'Aramaya uyan masa yok',
   showAll: 'Tüm masaları göster',
+  reopened: 'Yeniden açılanlar',
   takeaway: {
     title: 'Gel-al',
     counted: (count: number): string => (count === 0 ? 'Gel-al' : `Gel-al (${count})`),
@@ -35,6 +36,7 @@ export const floorText = {
     waiting: 'Bekleyenler',
     fresh: 'Yeni',
     unpaid: 'Ödenmedi',
+    unclosed: 'Kapatılmadı',
     name: 'Müşterinin adı',
     start: 'Siparişe geç',
     nameMissing: 'Siparişi kimin alacağını yazın.',

@@ -1,4 +1,3 @@
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { type ReactElement, useCallback, useState } from 'react';
 import type { Place } from '../../cart/place';
 import { useStack } from '../../navigation/useStack';
@@ -6,9 +5,10 @@ import { UnprintedTickets } from '../../printing/UnprintedTickets';
 import { SwitchUserButton } from '../../session/SwitchUserButton';
 import { useSession } from '../../session/useSession';
 import { floorText } from '../../text/floor';
-import { Button, ErrorState, LoadingState, Screen } from '../../ui';
+import { ErrorState, LoadingState, Screen } from '../../ui';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Tables } from './Tables';
+import { TakeawayButton } from './TakeawayButton';
 import { TakeawaySheet } from './TakeawaySheet';
 import { useFloor } from './useFloor';
 
@@ -25,15 +25,7 @@ export function FloorScreen(): ReactElement {
       subtitle={`${branch.name} · ${user.name}`}
       actions={
         <>
-          {floor && (
-            <Button
-              kind="quiet"
-              icon={ShoppingBag}
-              label={floorText.takeaway.counted(floor.takeaways.length)}
-              accessibilityLabel={floorText.takeaway.open}
-              onPress={() => setNaming(true)}
-            />
-          )}
+          {floor && <TakeawayButton floor={floor} onPress={() => setNaming(true)} />}
           <SwitchUserButton />
         </>
       }

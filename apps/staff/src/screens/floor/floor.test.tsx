@@ -43,3 +43,17 @@ test('a large floor is searched by name, and narrowed to its ready food', async 
   await type('Masa ara', 't37');
   expect(tiles()).toEqual(['T37']);
 });
+
+test('a bill that was reopened while its table is taken is not counted among the takeaways', async () => {
+  await renderApp('kasiyer', {
+    async before(r) {
+      const { billId } = await r.order('T1', 'Su');
+      await r.kasiyer.call('bills.pay', { billId, method: 'card', amount: r.item('Su').price });
+      await r.order('T1', 'Çay');
+      await r.mudur.call('bills.reopen', { billId, reason: 'Eksik ürün var' });
+    },
+  });
+  await press('Yeniden açılanlar', 'radio');
+  expect(screen.getByRole('button', { name: /^T1 \(önceki\), Kapatılmadı/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Yeni gel-al' })).toHaveTextContent(/^Gel-al$/);
+});

@@ -1,5 +1,5 @@
 import type { Floor } from '@garson/contract';
-import { type TableState, wholeMinutes } from '@garson/domain';
+import { type TableState, takeawayLabel, wholeMinutes } from '@garson/domain';
 import {
   newTakeawaySpot,
   type Place,
@@ -35,6 +35,11 @@ export function unsentByPlace(floor: Floor, drafts: readonly Place[], orders: re
   return new Map(rising.flatMap(([unsent, places]) => places.map((place) => [placeKey(place), { place, unsent }])));
 }
 
+/** A bill that is reopened while another party has its table has no table either, but is no takeaway. */
+function isTakeaway(spot: Spot): boolean {
+  return spot.label === takeawayLabel(nameOf(spot));
+}
+
 /** Those on the server, then those that only this device knows of yet. */
 export function takeawaysOf(floor: Floor, unsent: UnsentByPlace): Spot[] {
   const known = takeawaySpots(floor);
@@ -43,14 +48,15 @@ export function takeawaysOf(floor: Floor, unsent: UnsentByPlace): Spot[] {
       ? [newTakeawaySpot(place.takeawayName)]
       : [],
   );
-  return [...known, ...local];
+  return [...known.filter(isTakeaway), ...local];
 }
 
-/** The areas, then the takeaways. */
+/** The areas, then the parties without a table. */
 export function groupsOf(floor: Floor, unsent: UnsentByPlace): SlipGroup[] {
   return [
     ...floor.areas.map(({ id, name, tables }) => ({ id, name, spots: tables.map(tableSpot) })),
     { id: 'takeaway', name: floorText.takeaway.title, spots: takeawaysOf(floor, unsent) },
+    { id: 'reopened', name: floorText.reopened, spots: takeawaySpots(floor).filter((spot) => !isTakeaway(spot)) },
   ].filter(({ spots }) => spots.length > 0);
 }
 
@@ -66,7 +72,8 @@ export function stateOf({ table, visit }: Spot): TableState {
 export function stateWordOf(spot: Spot): string {
   if (spot.table) return floorText.states[spot.table.state];
   if (!spot.visit) return floorText.takeaway.fresh;
-  return spot.openBillIds.length === 0 ? floorText.paid : floorText.takeaway.unpaid;
+  if (spot.openBillIds.length === 0) return floorText.paid;
+  return spot.visit.remaining > 0 ? floorText.takeaway.unpaid : floorText.takeaway.unclosed;
 }
 
 export function seatedFor({ visit }: Spot, now: number): string | undefined {
