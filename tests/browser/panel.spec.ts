@@ -1,7 +1,7 @@
 import { PanelPage } from './pages/panel';
 import { expect, signIn, test } from './support/fixtures';
 
-test('a manager sees the day’s sales in the panel, and stays signed in over a reload', async ({
+test('a manager sees the day’s sales in the panel, and keeps the sign-in and the period over a reload', async ({
   page,
   server,
   restaurant: r,
@@ -13,9 +13,11 @@ test('a manager sees the day’s sales in the panel, and stays signed in over a 
   await expect(page.getByText('₺120,00').first()).toBeVisible();
 
   const panel = new PanelPage(page);
+  await page.getByLabel('Dönem').selectOption('yesterday');
   await panel.open('İşlem geçmişi');
   await page.reload();
   await expect(page.getByRole('heading', { name: 'İşlem geçmişi', level: 1 })).toBeVisible();
+  await expect(page.getByLabel('Dönem')).toHaveValue('yesterday');
 
   await (await panel.navigation()).getByRole('button', { name: 'Çıkış yap' }).click();
   await page.reload();
