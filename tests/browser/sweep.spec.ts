@@ -10,9 +10,10 @@ const SMALL_PHONE = { viewport: { width: 360, height: 740 } };
 
 const inspecting = (page) => new Tour(page, async (name) => expect.soft(await faultsOn(page), name).toEqual([]));
 
-for (const { title, username, walk } of STAFF_TOURS) {
+for (const { title, username, walk, before } of STAFF_TOURS) {
   test(`the app’s screens for ${title} are accessible, Turkish, and fit 360 points`, async ({ restaurant, device }) => {
     await setScene(restaurant);
+    await before?.(restaurant);
     await walk(inspecting(await device(username, SMALL_PHONE)));
   });
 }

@@ -1,6 +1,6 @@
 import { TablePage } from '../pages/table';
 import { signIn } from '../support/fixtures';
-import { LONG_NAME } from './scene';
+import { LONG_NAME, runOutOfPaper } from './scene';
 import type { Tour } from './tour';
 
 const radio = ({ page }: Tour, name: string) => page.getByRole('radio', { name, exact: true });
@@ -92,6 +92,9 @@ async function managing(tour: Tour) {
   await tour.see('closed bills', tour.button(/^T4 /));
   await tour.tap(/^T4 /);
   await tour.see('closed bill', 'Adisyon kapandı');
+  await tour.peek('reopening', 'Adisyonu yeniden aç');
+  await tour.tap('Geri', 'Önceki gün', /^T3 /);
+  await tour.peek('refund', /^İade: /);
   await tour.tap('Geri', 'Geri', 'Raporlar');
   await tour.see('report', 'Net ciro');
   await tour.peek('calendar', /^Gün seç/);
@@ -100,8 +103,18 @@ async function managing(tour: Tour) {
   await tour.peek('new PIN', /^PIN’imi değiştir/);
   await tour.tap('Çıkış yap');
   await tour.see('sign-in', tour.button('Giriş yap'));
+  await tour.peek('server address', 'Sunucu adresini değiştir');
   await signIn(tour.page, 'patron', 'yanlış');
   await tour.see('sign-in refused', 'Kullanıcı adı veya şifre hatalı');
+}
+
+async function printing(tour: Tour) {
+  await tour.see('floor with an unprinted ticket', 'Mutfak fişi çıkmadı');
+  await tour.peek('unprinted tickets', 'Göster');
+  await tour.tap(/^T3, /);
+  await tour.peek('which printer', 'Hesabı yazdır');
+  await tour.tap('Geri', tab(tour, 'Ayarlar'));
+  await tour.see('printers', tour.button(/^Tekrar dene/));
 }
 
 async function cooking(tour: Tour) {
@@ -115,6 +128,8 @@ async function cooking(tour: Tour) {
   await tour.tap('Geri');
   await tour.page.context().setOffline(true);
   await tour.see('kitchen offline', 'Garsonlara haber verin');
+  await tour.tap('Son fişleri göster');
+  await tour.see('last cards', 'Bağlantı bekleniyor');
 }
 
 /** The screens that a tablet lays out in two panes. */
@@ -133,5 +148,6 @@ export const STAFF_TOURS = [
   { title: 'serving', username: 'garson', walk: serving },
   { title: 'billing', username: 'kasiyer', walk: billing },
   { title: 'managing', username: 'patron', walk: managing },
+  { title: 'printing', username: 'garson', walk: printing, before: runOutOfPaper },
   { title: 'cooking', username: 'mutfak', walk: cooking },
 ];
