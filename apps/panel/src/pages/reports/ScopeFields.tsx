@@ -7,7 +7,7 @@ import { reportsText as text } from '../../text/reports';
 import { namedPeriods, PERIOD_NAMES, type Period } from './periods';
 
 /** Without a branch, all of them. */
-export type ReportScope = Period & { branchId?: string | undefined };
+type ReportScope = Period & { branchId?: string | undefined };
 
 interface Props {
   scope: ReportScope;
