@@ -1,4 +1,4 @@
-import { localApi, type Restaurant } from '@garson/backend/testing';
+import { addPrinter, type Restaurant } from '@garson/backend/testing';
 import { DAY_MS, MINUTE_MS } from '@garson/domain';
 
 export const LONG_NAME = 'Közlenmiş patlıcan yatağında ağır ateşte pişmiş kuzu incik';
@@ -52,26 +52,15 @@ export async function setScene(r: Restaurant): Promise<void> {
   await r.mutfak.call('items.setSoldOut', { itemId: r.item('Çiğ köfte').id, soldOut: true });
 }
 
-/** Two printers, of which the grill's fails T3's ticket. This plays the agent, so nothing connects to an address. */
+/** Two printers, of which the kitchen's fails T3's ticket. */
 export async function runOutOfPaper(r: Restaurant): Promise<void> {
-  const { agentId, token } = await r.mudur.call('printAgents.create', { branchId: r.branchId, name: 'Kasa' });
-  const add = (name, port, stationIds) =>
-    r.mudur.call('printers.create', {
-      agentId,
-      name,
-      address: `tcp://127.0.0.1:${port}`,
-      printsBills: true,
-      stationIds,
-    });
-  const { printerId } = await add('Ocakbaşının arkasındaki yazıcı', 9100, [r.station('Izgara').id]);
-  const till = await add('Kasanın yanındaki yazıcı', 9101, []);
+  const kitchen = await addPrinter(r, { name: 'Ocakbaşının arkasındaki yazıcı' });
+  const till = await addPrinter(r, {
+    name: 'Kasanın yanındaki yazıcı',
+    address: 'tcp://127.0.0.1:9101',
+    stationIds: [],
+  });
   await r.order('T3', 'Adana');
-
-  const agent = localApi(r.backend, token);
-  const states = [
-    { printerId, state: 'paperOut' },
-    { printerId: till.printerId, state: 'ready' },
-  ];
-  const { printers } = await agent.call('agent.poll', { journalId: 'a', states });
-  await agent.call('agent.report', { journalId: 'a', ...printers.find(({ job }) => job).job, outcome: 'paperOut' });
+  await till.poll('ready');
+  await kitchen.runOutOfPaper();
 }

@@ -1,24 +1,6 @@
-import { localApi, type Restaurant } from '@garson/backend/testing';
+import { addPrinter } from '@garson/backend/testing';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { press, renderApp } from '../testing/renderApp';
-
-/** The test plays the agent, so nothing connects to the printer's address. */
-async function addPrinter(r: Restaurant) {
-  const { agentId, token } = await r.mudur.call('printAgents.create', { branchId: r.branchId, name: 'Kasa' });
-  const setup = {
-    name: 'Ocak',
-    address: 'tcp://127.0.0.1:9100',
-    printsBills: true,
-    stationIds: [r.station('Izgara').id],
-  };
-  const { printerId } = await r.mudur.call('printers.create', { agentId, ...setup });
-  const agent = localApi(r.backend, token);
-  const poll = async (state) =>
-    (await agent.call('agent.poll', { journalId: 'a', states: [{ printerId, state }] })).printers[0].job;
-  const runOutOfPaper = async () =>
-    agent.call('agent.report', { journalId: 'a', ...(await poll('paperOut')), outcome: 'paperOut' });
-  return { poll, runOutOfPaper };
-}
 
 test('with no printer set up, nothing nags', async () => {
   const app = await renderApp('garson', { before: (r) => r.order('T1', 'Adana') });

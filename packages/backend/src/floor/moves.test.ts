@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@garson/domain';
 import { expect, test } from 'vitest';
-import { addPrinter, slipsOf } from '../printing/testing/printing';
+import { slipsOf } from '../printing/testing/printing';
+import { addPrinter } from '../testing';
 import { restaurant } from '../testing/vitest';
 
 const refused = (call, code) => expect(call).rejects.toMatchObject({ code });

@@ -1,11 +1,9 @@
 import { expect, test } from 'vitest';
+import { addPrinter } from '../testing';
 import { record, restaurant } from '../testing/vitest';
 
-async function addPrinter(r, station) {
-  const { agentId } = await r.mudur.call('printAgents.create', { branchId: r.branchId, name: 'Kasa' });
-  const printer = { agentId, name: 'Ocak yazıcısı', address: 'tcp://127.0.0.1:9100', printsBills: false };
-  await r.mudur.call('printers.create', { ...printer, stationIds: [r.station(station).id] });
-}
+const addPrinterAt = (r, station) =>
+  addPrinter(r, { name: 'Ocak yazıcısı', printsBills: false, stationIds: [r.station(station).id] });
 
 test('stations are added, renamed, ordered and removed on the menu that a cook has open', async () => {
   const r = await restaurant();
@@ -36,7 +34,7 @@ test('a station in use stays, and the refusal says what uses it', async () => {
   await expect(remove('Izgara', 'Bar')).rejects.toThrow('Izgara ekranında 1 açık sipariş var.');
   await r.nobody.call('guest.order', { tableToken: r.table('T2').token, lines: r.lines('Çay') });
   await expect(remove('Bar', 'Izgara')).rejects.toThrow('onay bekleyen bir QR siparişi var');
-  await addPrinter(r, 'Soğuk');
+  await addPrinterAt(r, 'Soğuk');
   await expect(remove('Soğuk', 'Izgara')).rejects.toThrow('Soğuk fişlerini Ocak yazıcısı basıyor.');
 });
 
@@ -52,7 +50,7 @@ test('a screen is given up only for a printer, and once its cards are done', asy
   const stationId = r.station('Izgara').id;
   const giveUp = () => r.mudur.call('stations.update', { stationId, hasScreen: false });
   await expect(giveUp()).rejects.toThrow('siparişleri kimse görmez');
-  await addPrinter(r, 'Izgara');
+  await addPrinterAt(r, 'Izgara');
   await r.order('T1', 'Adana');
   await expect(giveUp()).rejects.toThrow('1 açık sipariş var');
 

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@garson/domain';
 import { expect, test } from 'vitest';
+import { addPrinter } from '../testing';
 import { restaurant } from '../testing/vitest';
-import { addPrinter, jobsOf, printoutOf, slipsOf } from './testing/printing';
+import { jobsOf, printoutOf, slipsOf } from './testing/printing';
 
 test('a ticket has the table, the waiter, and each dish in large type with its options and note', async () => {
   const r = await restaurant();

@@ -1,7 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@garson/domain';
 import { expect, test } from 'vitest';
+import { addPrinter } from '../testing';
 import { restaurant } from '../testing/vitest';
-import { addPrinter, jobsOf, slipsOf } from './testing/printing';
+import { jobsOf, slipsOf } from './testing/printing';
 
 async function ticketWaiting() {
   const r = await restaurant();

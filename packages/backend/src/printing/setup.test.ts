@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { localApi, withClientIds } from '../testing';
+import { addPrinter, localApi, withClientIds } from '../testing';
 import { record, restaurant } from '../testing/vitest';
-import { addPrinter, jobsOf, printoutOf } from './testing/printing';
+import { jobsOf, printoutOf } from './testing/printing';
 
 const HELLO = { journalId: 'a', states: [] };
 

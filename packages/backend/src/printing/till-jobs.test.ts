@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@garson/domain';
 import { expect, test } from 'vitest';
 import type { Restaurant } from '../testing';
+import { addPrinter } from '../testing';
 import { restaurant } from '../testing/vitest';
-import { addPrinter, jobsOf, printoutOf, slipsOf } from './testing/printing';
+import { jobsOf, printoutOf, slipsOf } from './testing/printing';
 
 /** ₺1.100 of food and ₺1.200 of rakı less 10%, beside an ikram and a void. */
 async function fullBill(r: Restaurant) {

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@garson/domain';
 import { describe, expect, test } from 'vitest';
 import type { Restaurant } from '../testing';
+import { addPrinter } from '../testing';
 import { restaurant } from '../testing/vitest';
 import { busyEvening, FRIDAY, payByCard, SATURDAY, sell, unitsOf } from './testing/trade';
 
@@ -78,14 +79,7 @@ describe("a day's report", () => {
     const r = await restaurant();
     const { billId } = await r.order('T1', 'Adana', 'Çay', 'Su');
     await r.garson.call('bills.void', { ...(await unitsOf(r, billId, 'Çay', 1)), kind: 'cancelled', reason: 'Önce' });
-    const { agentId } = await r.mudur.call('printAgents.create', { branchId: r.branchId, name: 'Kasa' });
-    await r.mudur.call('printers.create', {
-      agentId,
-      name: 'Kasa',
-      address: '/dev/usb/lp0',
-      printsBills: true,
-      stationIds: [],
-    });
+    await addPrinter(r, { stationIds: [] });
     await r.garson.call('printJobs.enqueue', { billId });
     r.clock.advance(MINUTE_MS);
     await r.garson.call('bills.void', {
